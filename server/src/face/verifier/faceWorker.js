@@ -1,0 +1,8 @@
+import { loadModels } from './inference/loadModels.js';
+import { measureFrames } from './inference/measureFrames.js';
+
+const models = await loadModels();
+
+export default function runTask(frames) {
+  return measureFrames(models, frames);
+}
