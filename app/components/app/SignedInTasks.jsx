@@ -1,0 +1,15 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccessRefresh } from '../../hooks/useAccessRefresh';
+import { useDraftSubmission } from '../../hooks/useDraftSubmission';
+
+/** Mounted once per signed-in user. Unmounting discards the server data that the user loaded. */
+export function SignedInTasks() {
+  const queryClient = useQueryClient();
+
+  useAccessRefresh();
+  useDraftSubmission();
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return null;
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+import { Sheet } from './Sheet';
+
+/** A Sheet with one action and Cancel. With the `danger` tone the action is red. */
+export function ConfirmationSheet({
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  disabled,
+  loading,
+  error,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button
+        variant={sheetProps.tone === 'danger' ? 'danger' : 'primary'}
+        label={confirmLabel}
+        disabled={disabled}
+        loading={loading}
+        onPress={onConfirm}
+      />
+      <Button
+        variant="plain"
+        label={cancelLabel ?? t('common.cancel')}
+        onPress={sheetProps.onClose}
+      />
+    </>
+  );
+  return <Sheet footer={footer} {...sheetProps} />;
+}

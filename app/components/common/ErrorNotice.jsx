@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { describeError } from '../../localization/describeError';
+import { isConnectionError } from '../../utils/isConnectionError';
+import { joinSentences } from '../../utils/joinSentences';
+import { Notice } from './Notice';
+import { TextButton } from './TextButton';
+
+const CONNECTION_APPEARANCE = { tone: 'warning', icon: 'cloud-offline' };
+
+/** Shows and announces the text of `error.reason`. Renders nothing without an `error`. */
+export function ErrorNotice({ error, onRetry, ...props }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+
+  const { title, message } = describeError(error, t);
+  return (
+    <Notice
+      tone="danger"
+      {...(isConnectionError(error) && CONNECTION_APPEARANCE)}
+      title={title}
+      message={message}
+      announcement={joinSentences(title, message)}
+      action={onRetry && <TextButton label={t('common.retry')} onPress={onRetry} />}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** Mounted once per signed-in user. */
+export function useDraftSubmission() {}

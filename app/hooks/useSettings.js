@@ -1,0 +1,22 @@
+import { useLocales } from 'expo-localization';
+import { useColorScheme } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { resolveLanguage } from '../localization/languages';
+import { languageSelected, selectSettings, themeSelected } from '../redux/slices/settings';
+
+/** `language` and `theme` are the user's choices, which may be `system`. */
+export function useSettings() {
+  const dispatch = useDispatch();
+  const { language, theme } = useSelector(selectSettings);
+  const systemLocales = useLocales();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  return {
+    language,
+    theme,
+    activeLanguage: resolveLanguage(language, systemLocales),
+    activeScheme: theme === 'system' ? systemScheme : theme,
+    selectLanguage: (value) => dispatch(languageSelected(value)),
+    selectTheme: (value) => dispatch(themeSelected(value)),
+  };
+}

@@ -1,0 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSingleFlight } from './useSingleFlight';
+
+/**
+ * A mutation that runs once at a time, whether a button or the return key starts it. Takes the
+ * options of `useMutation`. `submit` never rejects: a failure is returned as `error`.
+ */
+export function useSubmit(options) {
+  const { mutateAsync, data, error, isPending, reset } = useMutation(options);
+  const submit = useSingleFlight((variables) => Promise.allSettled([mutateAsync(variables)]));
+  return { submit, data, error, isPending, reset };
+}

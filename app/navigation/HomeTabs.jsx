@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { useSession } from '../hooks/useSession';
+import { useVerification } from '../hooks/useVerification';
+import { EnrollScreen } from '../screens/EnrollScreen';
+import { InventoryScreen } from '../screens/InventoryScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+export function HomeTabs({ navigation }) {
+  const { permissions } = useSession();
+  const { isVerificationRequired } = useVerification();
+
+  // The step is pushed over the current screens, which stay mounted with their typed input.
+  useEffect(() => {
+    if (!isVerificationRequired) return;
+    Keyboard.dismiss();
+    navigation.navigate('Verification');
+  }, [isVerificationRequired, navigation]);
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Inventory" component={InventoryScreen} />
+      {permissions.includes('enroll') && <Tabs.Screen name="Enroll" component={EnrollScreen} />}
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,5 @@
+export function createDeviceService(http) {
+  return {
+    getDevice: (deviceId) => http.get(`/devices/${deviceId}`),
+  };
+}

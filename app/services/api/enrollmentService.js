@@ -1,0 +1,5 @@
+export function createEnrollmentService(http) {
+  return {
+    checkEligibility: (imei) => http.post('/eligibility', { imei }),
+  };
+}

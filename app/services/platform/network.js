@@ -1,0 +1,27 @@
+import NetInfo from '@react-native-community/netinfo';
+
+/** Online means that the API's health check answers. An unknown state counts as online. */
+export function createNetworkService(apiUrl) {
+  const listeners = new Set();
+  let isOnline = true;
+
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityTest: async (response) => response.status === 200,
+    useNativeReachability: false,
+  });
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    // isInternetReachable is null during a probe, which leaves the previous result in force.
+    isOnline = isConnected !== false && (isInternetReachable ?? isOnline);
+    listeners.forEach((listener) => listener());
+  });
+
+  return {
+    isOnline: () => isOnline,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

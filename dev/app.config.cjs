@@ -1,0 +1,18 @@
+const appConfig = require('@tenlo/app/app.config.js');
+
+/** The app's configuration, with its own identifiers, the local network and the browser preview. */
+module.exports = {
+  ...appConfig,
+  name: 'Tenlo Dev',
+  platforms: [...appConfig.platforms, 'web'],
+  ios: {
+    ...appConfig.ios,
+    bundleIdentifier: `${appConfig.ios.bundleIdentifier}.dev`,
+    infoPlist: {
+      ...appConfig.ios.infoPlist,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: { ...appConfig.android, package: `${appConfig.android.package}.dev` },
+  web: { output: 'single', favicon: '../app/assets/splash.png' },
+};

@@ -1,0 +1,3 @@
+export const fakeFileStorage = {
+  deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
+};
