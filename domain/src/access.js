@@ -1,5 +1,5 @@
 import { hasExpired } from './durations.js';
-import { ApiError } from './errors.js';
+import { ApiError, createNotFoundError } from './errors.js';
 
 export const THEMES = ['system', 'light', 'dark'];
 
@@ -17,15 +17,25 @@ const STAGE_REASONS = {
 
 export const ACCESS_STAGES = Object.keys(STAGE_REASONS);
 
-export function getAccessStage(
-  { hasConsent, hasFaceTemplate, canEnrollFace, faceCheckExpiresAt, storeSession },
-  now,
-) {
-  if (!hasConsent) return 'consent';
-  if (!hasFaceTemplate) return canEnrollFace ? 'face_enrollment' : 'face_approval';
+/** `actor` has the fields of the user and of the token that signs them in. */
+export function getAccessStage(actor, now) {
+  if (!actor.faceConsent) return 'consent';
+  if (!actor.faceTemplateRef) {
+    const isApproved = !hasExpired(actor.faceApprovalExpiresAt, now);
+    return actor.isTrustedInstallation || isApproved ? 'face_enrollment' : 'face_approval';
+  }
+  return getSessionStage(actor, now);
+}
+
+/** The stage of an enrolled user, which changes with time alone. */
+export function getSessionStage({ faceCheckExpiresAt, storeSession }, now) {
   if (hasExpired(faceCheckExpiresAt, now)) return 'face_check';
   if (hasExpired(storeSession?.expiresAt, now)) return 'store_selection';
   return 'ready';
+}
+
+export function assertAccountActive({ status }) {
+  if (status !== 'active') throw new ApiError('account_disabled', `The user's status is ${status}`);
 }
 
 export function assertStageReached(accessStage, requiredStage) {
@@ -39,9 +49,7 @@ export function assertStageReached(accessStage, requiredStage) {
 
 /** Throws unless the employee is assigned to `storeId` and has validated presence there. */
 export function assertStoreAccess({ storeIds, storeSession }, storeId) {
-  if (!storeIds.includes(storeId)) {
-    throw new ApiError('not_found', 'The resource does not exist in an assigned store');
-  }
+  if (!storeIds.includes(storeId)) throw createNotFoundError();
   if (storeSession?.storeId !== storeId) {
     throw new ApiError('store_session_required', `storeId ${storeId} has no StoreSession`);
   }

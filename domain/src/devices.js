@@ -1,4 +1,5 @@
 import { ApiError } from './errors.js';
+import { assertPermission } from './permissions.js';
 
 export const DEVICE_STATUSES = ['active', 'locked', 'enrolling', 'released', 'rejected'];
 
@@ -16,6 +17,15 @@ export function isControllable(status) {
 
 export function getMissingPhotoKinds(photos) {
   return PHOTO_KINDS.filter((kind) => !photos.some((photo) => photo.kind === kind));
+}
+
+export function getPhotoPath(deviceId, kind) {
+  return `/devices/${deviceId}/photos/${kind}`;
+}
+
+/** The content of the QR code that the phone's agent scans. */
+export function buildActivationPayload({ serverUrl, imei, activationCode }) {
+  return JSON.stringify({ serverUrl, imei, activationCode });
 }
 
 /** A new activation code detaches a connected phone, so it needs the same right as a release. */
@@ -49,4 +59,20 @@ export function createTransitionError(device, operation) {
   return new ApiError('invalid_transition', `Cannot ${operation} with status ${device.status}`, {
     deviceStatus: device.status,
   });
+}
+
+export function createIneligibleError(imei, reason) {
+  return new ApiError(reason, `imei ${imei} is not eligible: ${reason}`);
+}
+
+/** A rejected device passes, so that a client can repeat a request whose response was lost. */
+export function assertAbandonable(device) {
+  if (device.status !== 'enrolling' && device.status !== 'rejected') {
+    throw createTransitionError(device, 'abandon a device');
+  }
+}
+
+export function assertCanIssueActivationCode(actor, device) {
+  assertPermission(actor, getActivationPermission(device));
+  if (!isControllable(device.status)) throw createTransitionError(device, 'connect a device');
 }

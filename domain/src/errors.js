@@ -64,3 +64,8 @@ export class ApiError extends Error {
     return { reason: this.reason, message: this.message, ...this.details };
   }
 }
+
+/** One message for a missing row, another company's and an unassigned store's, so none is revealed. */
+export function createNotFoundError() {
+  return new ApiError('not_found', 'The resource does not exist or is not visible to this user');
+}

@@ -1,3 +1,4 @@
+import { assertStageReached } from './access.js';
 import { MINUTE_MS, getExpiry, getSecondsUntil, hasExpired } from './durations.js';
 import { ApiError } from './errors.js';
 
@@ -32,4 +33,15 @@ export function assertFaceUnlocked(lockedUntil, now) {
   if (hasExpired(lockedUntil, now)) return;
   const retryAfter = getSecondsUntil(lockedUntil, now);
   throw new ApiError('face_locked', `Face checks are locked for ${retryAfter} s`, { retryAfter });
+}
+
+export function assertCanEnrollFace(accessStage) {
+  assertStageReached(accessStage, 'face_enrollment');
+  if (accessStage !== 'face_enrollment') {
+    throw new ApiError('face_already_enrolled', 'The user already has a face template');
+  }
+}
+
+export function assertCanVerifyFace(accessStage) {
+  assertStageReached(accessStage, 'face_check');
 }

@@ -19,3 +19,15 @@ export function assertInvitationPending(invitation, now) {
     throw new ApiError(STATUS_REASONS[status], `The invitation's status is ${status}`);
   }
 }
+
+export function assertInvitedEmail(invitation, email) {
+  if (invitation.email !== email) {
+    throw new ApiError('invalid_request', "email: must equal the invitation's address", {
+      field: 'email',
+    });
+  }
+}
+
+export function createEmailInUseError() {
+  return new ApiError('email_in_use', 'An account with this email already exists');
+}
