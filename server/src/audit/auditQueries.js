@@ -1,0 +1,8 @@
+export function insertAuditEvent(transaction, event) {
+  const { companyId, userId, action, targetId, deviceId, details, at } = event;
+  return transaction.execute(
+    `INSERT INTO audit_events (company_id, user_id, action, target_id, device_id, details, at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    [companyId, userId, action, targetId, deviceId, details, at],
+  );
+}

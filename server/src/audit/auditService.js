@@ -1,0 +1,26 @@
+import { insertAuditEvent } from './auditQueries.js';
+
+/**
+ * Records that `actor` did `action`, in the transaction of that change. `actor.userId` is absent
+ * when no person caused it. `details` must not hold a person's name or email address.
+ */
+export function recordAuditEvent(transaction, actor, { details = {}, ...event }) {
+  const { companyId, userId } = actor;
+  return insertAuditEvent(transaction, { companyId, userId, details, ...event });
+}
+
+/** Records an event whose target is the device `deviceId` itself. */
+export function recordDeviceEvent(transaction, actor, event) {
+  return recordAuditEvent(transaction, actor, { targetId: event.deviceId, ...event });
+}
+
+export function recordCommandEvent(transaction, actor, { action, command, at }) {
+  const { id: targetId, deviceId, type } = command;
+  return recordAuditEvent(transaction, actor, {
+    action,
+    targetId,
+    deviceId,
+    details: { type },
+    at,
+  });
+}

@@ -1,0 +1,25 @@
+export function insertCompany(executor, { name, locales }, now) {
+  return executor.queryRow(
+    `INSERT INTO companies (name, locales, created_at) VALUES ($1, $2, $3)
+     RETURNING id, name, locales`,
+    [name, locales, now],
+  );
+}
+
+export function findCompany(executor, companyId) {
+  return executor.queryRow('SELECT id, name, locales FROM companies WHERE id = $1', [companyId]);
+}
+
+export function insertRole(executor, companyId, { name, permissions }) {
+  return executor.execute('INSERT INTO roles (company_id, name, permissions) VALUES ($1, $2, $3)', [
+    companyId,
+    name,
+    permissions,
+  ]);
+}
+
+export function selectRoles(executor, companyId) {
+  return executor.queryRows('SELECT id, name, permissions FROM roles WHERE company_id = $1', [
+    companyId,
+  ]);
+}

@@ -1,0 +1,10 @@
+/**
+ * Parses an empty JSON body as `{}`. Many HTTP clients set Content-Type on every request, also one
+ * without a body, which Fastify's own parser refuses.
+ */
+export function registerJsonBodyParser(server) {
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
+  );
+}

@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+import { normalizeCode } from '@tenlo/domain/codes';
+import { z } from 'zod';
+import { localeSchema } from '../http/schemas.js';
+import { renderInvitationPage } from './renderInvitationPage.js';
+import { renderPrivacyPage } from './renderPrivacyPage.js';
+
+const HTML_CONTENT_TYPE = 'text/html; charset=utf-8';
+
+const pageQuerySchema = z.object({ locale: localeSchema.optional() });
+
+export async function registerPageRoutes(server, { context }) {
+  const logo = await readFile(new URL('logo.svg', import.meta.url));
+
+  server.get('/privacy', {
+    config: { access: 'public' },
+    schema: { summary: 'The privacy policy, as HTML', querystring: pageQuerySchema },
+    handler: (request, reply) =>
+      reply.type(HTML_CONTENT_TYPE).send(renderPrivacyPage(getLocale(request))),
+  });
+
+  server.get('/invite/:code', {
+    config: { access: 'public' },
+    schema: {
+      summary: "The invitation link's landing page, as HTML",
+      params: z.object({ code: z.string().overwrite(normalizeCode) }),
+      querystring: pageQuerySchema,
+    },
+    handler(request, reply) {
+      const { downloadLinks } = context.config;
+      const page = { locale: getLocale(request), code: request.params.code, downloadLinks };
+      return reply.type(HTML_CONTENT_TYPE).send(renderInvitationPage(page));
+    },
+  });
+
+  server.get('/logo.svg', {
+    config: { access: 'public' },
+    schema: { hide: true },
+    handler: (request, reply) => reply.type('image/svg+xml').send(logo),
+  });
+}
+
+function getLocale({ query, headers }) {
+  return query.locale ?? (/^es\b/i.test(headers['accept-language'] ?? '') ? 'es' : 'en');
+}
