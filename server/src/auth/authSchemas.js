@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { codeSchema, emailSchema, idSchema, localeSchema, nameSchema } from '../http/schemas.js';
+import { passkeyResponseSchema } from '../passkeys/passkeySchemas.js';
+import { accessSchema } from '../users/userSchemas.js';
+
+function createSignInBodySchema(credentialSchema) {
+  return credentialSchema
+    .extend({
+      installationId: idSchema,
+      invitationCode: codeSchema.optional(),
+      name: nameSchema.optional(),
+    })
+    .refine(({ invitationCode, name }) => !invitationCode || name, {
+      path: ['name'],
+      error: 'is required with invitationCode',
+    });
+}
+
+export const emailCodeRequestSchema = z.object({
+  email: emailSchema,
+  invitationCode: codeSchema.optional(),
+  locale: localeSchema.optional(),
+});
+
+export const emailCodeSignInSchema = createSignInBodySchema(
+  z.object({ email: emailSchema, code: codeSchema }),
+);
+
+export const passkeyOptionsRequestSchema = z.object({
+  invitationCode: codeSchema.optional(),
+  name: nameSchema.optional(),
+});
+
+export const passkeySignInSchema = createSignInBodySchema(passkeyResponseSchema);
+
+export const signInSchema = accessSchema.extend({ token: z.string() });
