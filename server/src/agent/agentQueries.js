@@ -1,0 +1,92 @@
+/** The payload of a notification is the hexadecimal token hash of the agent to wake. */
+export const AGENT_CHANNEL = 'agent_changes';
+
+// Needs the aliases d (devices), s (stores) and c (companies), and the current time as $2.
+const AGENT_STATE_COLUMNS = `
+  d.status, c.name AS company_name, s.name AS store_name, s.support_phone,
+  (SELECT json_agg(json_build_object('id', id, 'type', type, 'text', text) ORDER BY sequence_number)
+   FROM commands WHERE device_id = d.id AND state = 'pending' AND expires_at > $2) AS commands`;
+
+const UPDATE_CHECK_IN = {
+  name: 'update_check_in',
+  text: `
+    UPDATE device_agents a
+    SET last_check_in_at = $2, connected_at = coalesce(connected_at, $2),
+        activation_code_hash = NULL, activation_code_expires_at = NULL
+    FROM devices d
+    JOIN stores s ON s.id = d.store_id
+    JOIN companies c ON c.id = d.company_id
+    WHERE a.token_hash = $1 AND d.id = a.device_id AND d.status <> 'released'
+    RETURNING ${AGENT_STATE_COLUMNS}`,
+};
+
+const FIND_AGENT_STATE = {
+  name: 'find_agent_state',
+  text: `
+    SELECT ${AGENT_STATE_COLUMNS}
+    FROM device_agents a
+    JOIN devices d ON d.id = a.device_id
+    JOIN stores s ON s.id = d.store_id
+    JOIN companies c ON c.id = d.company_id
+    WHERE a.token_hash = $1`,
+};
+
+/** Records a check-in and reads the agent's state in one round trip. Skips a released device. */
+export function updateCheckIn(executor, tokenHash, now) {
+  return executor.queryRow(UPDATE_CHECK_IN, [tokenHash, now]);
+}
+
+export function findAgentState(executor, tokenHash, now) {
+  return executor.queryRow(FIND_AGENT_STATE, [tokenHash, now]);
+}
+
+export function lockDeviceByToken(transaction, tokenHash) {
+  return transaction.queryRow(
+    `SELECT id, company_id, status FROM devices
+     WHERE id = (SELECT device_id FROM device_agents WHERE token_hash = $1)
+     FOR NO KEY UPDATE`,
+    [tokenHash],
+  );
+}
+
+export function insertAgent(executor, deviceId) {
+  return executor.execute('INSERT INTO device_agents (device_id) VALUES ($1)', [deviceId]);
+}
+
+/** Also detaches the phone that held the previous token. */
+export function replaceActivationCode(executor, deviceId, { codeHash, expiresAt }) {
+  return executor.execute(
+    `UPDATE device_agents
+     SET activation_code_hash = $2, activation_code_expires_at = $3,
+         token_hash = NULL, connected_at = NULL
+     WHERE device_id = $1`,
+    [deviceId, codeHash, expiresAt],
+  );
+}
+
+/** Not scoped by company: the IMEI and the code together identify the enrollment. */
+export function lockAgentByActivationCode(transaction, imei, codeHash) {
+  return transaction.queryRow(
+    `SELECT d.id AS device_id, d.company_id, a.activation_code_expires_at
+     FROM devices d JOIN device_agents a ON a.device_id = d.id
+     WHERE d.imei = $1 AND d.status IN ('active', 'locked') AND a.activation_code_hash = $2
+     FOR UPDATE OF a`,
+    [imei, codeHash],
+  );
+}
+
+export function updateAgentToken(executor, deviceId, tokenHash) {
+  return executor.execute('UPDATE device_agents SET token_hash = $2 WHERE device_id = $1', [
+    deviceId,
+    tokenHash,
+  ]);
+}
+
+/** Wakes the device's long poll on any instance, once `transaction` commits. */
+export function notifyAgent(transaction, deviceId) {
+  return transaction.execute(
+    `SELECT pg_notify($1, encode(token_hash, 'hex')) FROM device_agents
+     WHERE device_id = $2 AND token_hash IS NOT NULL`,
+    [AGENT_CHANNEL, deviceId],
+  );
+}

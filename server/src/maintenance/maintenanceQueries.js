@@ -1,0 +1,26 @@
+const EXPIRING_TABLES = ['app_tokens', 'email_codes', 'passkey_challenges', 'rate_limit_events'];
+
+export async function deleteExpiredRows(executor, now) {
+  for (const table of EXPIRING_TABLES) {
+    await executor.execute(`DELETE FROM ${table} WHERE expires_at <= $1`, [now]);
+  }
+}
+
+/** Stores the expiries that reads already derive, which keeps the partial indexes small. */
+export async function updateOverdueRows(executor, now) {
+  await executor.execute(
+    `UPDATE commands SET state = 'expired' WHERE state = 'pending' AND expires_at <= $1`,
+    [now],
+  );
+  await executor.execute(
+    `UPDATE devices SET status = 'rejected' WHERE status = 'enrolling' AND enrollment_expires_at <= $1`,
+    [now],
+  );
+}
+
+export function selectRejectedDevicesWithPhotos(executor) {
+  return executor.queryRows(
+    `SELECT id FROM devices
+     WHERE status = 'rejected' AND EXISTS (SELECT FROM device_photos WHERE device_id = devices.id)`,
+  );
+}
