@@ -1,0 +1,22 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import { createTemporaryDatabase } from '../server/databases.js';
+import { startDevServer } from '../server/startDevServer.js';
+
+/** The dev server on its own database and photo directory, with the demo companies and no users. */
+export async function startTestServer(options) {
+  const database = await createTemporaryDatabase();
+  const photoDirectory = await mkdtemp(path.join(os.tmpdir(), 'tenlo-photos-'));
+  const server = await startDevServer({ databaseUrl: database.url, photoDirectory, ...options });
+
+  return {
+    ...server,
+    databaseUrl: database.url,
+    photoDirectory,
+    async close() {
+      await server.close();
+      await Promise.all([database.drop(), rm(photoDirectory, { recursive: true, force: true })]);
+    },
+  };
+}
