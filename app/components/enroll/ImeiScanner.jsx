@@ -1,0 +1,18 @@
+import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { PermissionSteps } from '../common';
+import { Viewfinder } from './Viewfinder';
+
+/**
+ * A Viewfinder, or the steps to allow the camera under `deniedMessage`. What `renderAlternative`
+ * returns follows the viewfinder, and precedes the steps, where it is the only input that works.
+ */
+export function ImeiScanner({ onImei, deniedMessage, renderAlternative, style }) {
+  const { isCameraGranted, isCameraDenied } = useCameraAccess();
+  return (
+    <>
+      {!isCameraDenied && <Viewfinder isEnabled={isCameraGranted} onImei={onImei} style={style} />}
+      {renderAlternative?.({ isCameraDenied })}
+      {isCameraDenied && <PermissionSteps kind="camera" message={deniedMessage} />}
+    </>
+  );
+}

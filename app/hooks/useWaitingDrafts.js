@@ -1,0 +1,6 @@
+import { useSelector } from 'react-redux';
+import { selectWaitingDrafts } from '../redux/draftSelectors';
+
+export function useWaitingDrafts() {
+  return useSelector(selectWaitingDrafts);
+}
