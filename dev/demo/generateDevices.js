@@ -1,0 +1,115 @@
+import { getStatusAfterDelivery } from '@tenlo/domain/commands';
+import { PHOTO_KINDS } from '@tenlo/domain/devices';
+import { MINUTE_MS, getExpiry } from '@tenlo/domain/durations';
+import { subtractBusinessDays } from './businessTime.js';
+import { createRandom } from './createRandom.js';
+import { DEMO_COMPANIES, DEMO_MODELS, buildImei } from './demoCompanies.js';
+import { getDemoEmployees } from './demoEmployees.js';
+import { DEVICE_SCENARIOS, NEWEST_SCENARIO_NAMES } from './deviceScenarios.js';
+import { generateCommands } from './generateCommands.js';
+
+const HISTORY_DAYS = 150;
+const CONNECTION_DELAY_MS = 2 * MINUTE_MS;
+const SERIAL_NUMBER_STEP = 1000;
+const CONTRACT_NUMBER_STEP = 14;
+
+// A store's share of the devices is its share of this list. The third store stays empty.
+const STORE_INDEXES = [0, 0, 1];
+
+const FLEETS = [
+  { deviceCount: 340, firstSerialNumber: 400_000, contractPrefix: 'CR', lastContract: 204_518 },
+  { deviceCount: 80, firstSerialNumber: 200_000, contractPrefix: 'SW', lastContract: 58_230 },
+];
+
+/** A company's demo devices, newest first. Only their timestamps depend on `now`. */
+export function generateDevices(companyIndex, now) {
+  return Array.from({ length: FLEETS[companyIndex].deviceCount }, (_, deviceIndex) =>
+    generateDevice(companyIndex, deviceIndex, now),
+  );
+}
+
+function generateDevice(companyIndex, deviceIndex, now) {
+  const fleet = FLEETS[companyIndex];
+  const random = createRandom(`device:${companyIndex}:${deviceIndex}`);
+  const ageDays = getAgeDays((deviceIndex + 0.1 + random.nextFraction()) / (fleet.deviceCount + 1));
+  const newestScenario = DEVICE_SCENARIOS[NEWEST_SCENARIO_NAMES[deviceIndex]];
+  const storeIndex = newestScenario ? 0 : random.pickItem(STORE_INDEXES);
+  const staff = getDemoEmployees(companyIndex).filter(
+    ({ accountState, storeIndexes }) =>
+      accountState === 'active' && storeIndexes.includes(storeIndex),
+  );
+  const [locale] = DEMO_COMPANIES[companyIndex].locales;
+
+  return {
+    ...generateIdentity(random, fleet, deviceIndex),
+    storeIndex,
+    employee: random.pickItem(staff.filter(({ roleName }) => roleName !== 'admin')),
+    ...generateHistory(newestScenario ?? pickScenario(random, ageDays), {
+      random,
+      now,
+      locale,
+      staff,
+      // The jitter makes some days busier than others.
+      ageDays: newestScenario ? ageDays : ageDays + random.nextInteger(3),
+    }),
+  };
+}
+
+/** The age at `quantile` of a fleet whose daily sales have grown linearly. */
+function getAgeDays(quantile) {
+  return HISTORY_DAYS * (1 - Math.sqrt(1 - quantile));
+}
+
+function pickScenario(random, ageDays) {
+  return random.pickItem(
+    Object.values(DEVICE_SCENARIOS)
+      .filter(({ minAgeDays = 0 }) => ageDays >= minAgeDays)
+      .flatMap((scenario) => Array(scenario.weight).fill(scenario)),
+  );
+}
+
+function generateIdentity(
+  random,
+  { firstSerialNumber, contractPrefix, lastContract },
+  deviceIndex,
+) {
+  const { tac, brand, model } = random.pickItem(DEMO_MODELS);
+  const serialNumber =
+    firstSerialNumber + deviceIndex * SERIAL_NUMBER_STEP + random.nextInteger(SERIAL_NUMBER_STEP);
+  return {
+    id: random.nextUuid(),
+    draftId: random.nextUuid(),
+    imei: buildImei(serialNumber, tac),
+    brand,
+    model,
+    customerRef: `${contractPrefix}-${lastContract - deviceIndex * CONTRACT_NUMBER_STEP}`,
+  };
+}
+
+function generateHistory(scenario, options) {
+  const { random, now, ageDays } = options;
+  const { initialStatus = 'active', isConnected = true, commands: steps = [] } = scenario;
+  const offlineDays = (scenario.offlineDays ?? 0) * (1 + random.nextFraction());
+  const commands = generateCommands(steps, { ...options, offlineDays });
+  const status = commands
+    .filter(({ state }) => state === 'delivered')
+    .reduce((previous, { type }) => getStatusAfterDelivery(previous, type), initialStatus);
+  const enrolledAt = subtractBusinessDays(now, ageDays);
+  const releasedAt = status === 'released' ? commands.at(-1).completedAt : null;
+
+  return {
+    status,
+    photoKinds: PHOTO_KINDS.slice(0, scenario.photoCount),
+    commands,
+    enrolledAt,
+    releasedAt,
+    agent: isConnected
+      ? {
+          deviceToken: random.nextUuid(),
+          isOnline: offlineDays === 0,
+          connectedAt: getExpiry(enrolledAt, CONNECTION_DELAY_MS),
+          lastCheckInAt: releasedAt ?? (offlineDays ? subtractBusinessDays(now, offlineDays) : now),
+        }
+      : null,
+  };
+}
