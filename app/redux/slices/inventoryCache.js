@@ -1,4 +1,5 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { getCommandOutcome } from '@tenlo/domain/commands';
 import { MANAGED_STATUSES } from '@tenlo/domain/devices';
 import { selectSession, signedOut } from './session';
 
@@ -20,21 +21,24 @@ const initialState = {
   isSynchronized: false,
 };
 
-const SUMMARY_FIELDS = [
-  'id',
-  'imei',
-  'brand',
-  'model',
-  'customerRef',
-  'status',
-  'enrolledAt',
-  'connectedAt',
-  'lastCheckInAt',
-  'lastStatusCommand',
-];
+// The outcome replaces `state` and `error`, whose text comes from the phone's agent.
+function summarizeCommand(command) {
+  return { id: command.id, type: command.type, state: getCommandOutcome(command) };
+}
 
 function summarizeDevice(device) {
-  return Object.fromEntries(SUMMARY_FIELDS.map((field) => [field, device[field]]));
+  return {
+    id: device.id,
+    imei: device.imei,
+    brand: device.brand,
+    model: device.model,
+    customerRef: device.customerRef,
+    status: device.status,
+    enrolledAt: device.enrolledAt,
+    connectedAt: device.connectedAt,
+    lastCheckInAt: device.lastCheckInAt,
+    lastStatusCommand: device.lastStatusCommand && summarizeCommand(device.lastStatusCommand),
+  };
 }
 
 function mergeDevices(cachedDevices, receivedDevices) {

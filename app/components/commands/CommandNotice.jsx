@@ -1,0 +1,33 @@
+import { getCommandOutcome } from '@tenlo/domain/commands';
+import { useTranslation } from 'react-i18next';
+import { OUTCOME_APPEARANCES } from '../../constants/deviceAppearance';
+import { useSession } from '../../hooks/useSession';
+import { describeCommand } from '../../localization/describeCommand';
+import { Notice, Spinner, TextButton } from '../common';
+
+export function CommandNotice({ command, isCancelling, onCancel }) {
+  const { t } = useTranslation();
+  const { permissions } = useSession();
+  const outcome = getCommandOutcome(command);
+  const canCancel = outcome === 'pending' && permissions.includes(command.type);
+
+  const cancelAction = isCancelling ? (
+    <Spinner />
+  ) : (
+    <TextButton
+      label={t('common.cancel')}
+      aria-label={t(`commands.${command.type}.cancel`)}
+      onPress={() => onCancel(command)}
+    />
+  );
+
+  return (
+    <Notice
+      title={describeCommand(command, t)}
+      message={t(`commands.explanations.${outcome}`)}
+      announcement={null}
+      action={canCancel && cancelAction}
+      {...OUTCOME_APPEARANCES[outcome]}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { RELEASE_CONFIRMATION_WORD, isReleaseConfirmed } from '@tenlo/domain/commands';
+import { LIMITS } from '@tenlo/domain/limits';
+import { isValidText, normalizeText } from '@tenlo/domain/text';
+import { useTranslation } from 'react-i18next';
+import { COMMAND_ICONS } from '../../constants/deviceAppearance';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { ConfirmationSheet, Notice, TextField } from '../common';
+import { MessageField } from './MessageField';
+
+const TONES = { lock: 'danger', unlock: 'brand', message: 'brand', release: 'danger' };
+
+function isInputValid({ type, messageText, confirmationText }) {
+  if (type === 'message') return isValidText(messageText, LIMITS.messageLength);
+  return type !== 'release' || isReleaseConfirmed(confirmationText);
+}
+
+export function CommandSheet({ device, submission }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { type, messageText } = submission;
+  const canSubmit = isOnline && isInputValid(submission);
+
+  function submitCommand() {
+    const text = type === 'message' ? normalizeText(messageText) : null;
+    submission.submit({ type, text });
+  }
+
+  return (
+    <ConfirmationSheet
+      visible={submission.isOpen}
+      icon={COMMAND_ICONS[type]}
+      tone={TONES[type]}
+      title={
+        submission.isAfterLateCancel ? t('commands.lateCancel.title') : t(`commands.${type}.title`)
+      }
+      message={t(`commands.${type}.message`, {
+        model: device.model,
+        customerRef: device.customerRef,
+      })}
+      confirmLabel={t(`commands.${type}.confirm`)}
+      disabled={!canSubmit}
+      loading={submission.isPending}
+      error={isOnline ? submission.error : null}
+      onConfirm={submitCommand}
+      onClose={submission.closeSheet}
+    >
+      {!isOnline && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={t('commands.offline.title')}
+          message={t('commands.offline.message')}
+          announcement={t('commands.offline.title')}
+        />
+      )}
+      {isOnline && !device.connectedAt && (
+        <Notice
+          tone="warning"
+          icon="unlink"
+          title={t('commands.notConnected.title')}
+          message={t('commands.notConnected.message')}
+        />
+      )}
+      {type === 'message' && (
+        <MessageField value={messageText} onChangeText={submission.setMessageText} />
+      )}
+      {type === 'release' && (
+        <TextField
+          label={t('commands.release.field', { word: RELEASE_CONFIRMATION_WORD })}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="done"
+          value={submission.confirmationText}
+          onChangeText={submission.setConfirmationText}
+        />
+      )}
+    </ConfirmationSheet>
+  );
+}

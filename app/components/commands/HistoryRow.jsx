@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { radii, sizes, spacingScale } from '../../constants/tokens';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useRowLayout } from '../../hooks/useRowLayout';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { Text } from '../common';
+import { TaggedRow } from '../device/TaggedRow';
+
+/** `authorName` is null once that account has been deleted. `text` is a message's content. */
+export function HistoryRow({ authorName, time, text, ...rowProps }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDateTime } = useFormatters();
+  const { hasTile } = useRowLayout();
+  // No-break spaces move the whole timestamp to the next line when it does not fit.
+  const timestamp = formatDateTime(time).replaceAll(' ', '\u00a0');
+
+  return (
+    <View accessible>
+      <TaggedRow
+        subtitle={`${authorName ?? t('commands.history.deletedAuthor')} · ${timestamp}`}
+        {...rowProps}
+      />
+      {text ? (
+        <View style={[styles.bubble, hasTile && styles.indented]}>
+          <Text variant="meta" color="strong">
+            {text}
+          </Text>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bubble: {
+    marginTop: -spacingScale.xs,
+    marginRight: sizes.rowPadding,
+    marginBottom: spacingScale.md,
+    marginLeft: sizes.rowPadding,
+    paddingHorizontal: spacingScale.md,
+    paddingVertical: spacingScale.sm,
+    borderRadius: radii.tile,
+    borderTopLeftRadius: spacingScale.xs,
+    backgroundColor: colors.recessed,
+  },
+  indented: { marginLeft: sizes.rowPadding + sizes.tile + spacingScale.md },
+}));

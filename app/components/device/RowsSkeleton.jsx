@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+import { radii } from '../../constants/tokens';
+import { Panel, SkeletonBlock, SkeletonRow } from '../common';
+
+/** Has the geometry of a card of `rowCount` TaggedRows. It belongs inside a Skeleton. */
+export function RowsSkeleton({ rowCount }) {
+  return (
+    <Panel dividers="tile">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <SkeletonRow key={index}>
+          <SkeletonBlock style={styles.tag} />
+        </SkeletonRow>
+      ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { width: 68, height: 24, borderRadius: radii.pill },
+});

@@ -1,0 +1,80 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { View } from 'react-native';
+import { radii, spacingScale } from '../../constants/tokens';
+import { useDeviceNavigation } from '../../hooks/useDeviceNavigation';
+import { useRowLayout } from '../../hooks/useRowLayout';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { Divider, ErrorNotice, Spinner } from '../common';
+import { PullToRefresh } from '../device/PullToRefresh';
+import { DeviceRow } from './DeviceRow';
+
+// Anchoring to a row would scroll the header away whenever a search adds rows above that row.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+const getDeviceId = ({ id }) => id;
+
+/** The rows form one card. `header` scrolls with them, and `emptyView` replaces them. */
+export function DeviceList({ inventory, header, emptyView }) {
+  const { devices, hasMore, pageError, loadMore, refresh } = inventory;
+  const styles = useStyles();
+  const listRef = useRef(null);
+  const openDevice = useDeviceNavigation(devices);
+  const { dividerInset } = useRowLayout();
+  const lastIndex = devices.length - 1;
+  useScrollToTop(listRef);
+
+  const renderItem = useCallback(
+    ({ item, index }) => (
+      <View style={[styles.cell, index === 0 && styles.first, index === lastIndex && styles.last]}>
+        <DeviceRow device={item} onPress={openDevice} />
+        {index < lastIndex && <Divider inset={dividerInset} />}
+      </View>
+    ),
+    [styles, lastIndex, dividerInset, openDevice],
+  );
+
+  const footer = (
+    <View style={styles.footer}>
+      {pageError ? <ErrorNotice error={pageError} onRetry={loadMore} /> : <Spinner />}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="device-list"
+      data={devices}
+      keyExtractor={getDeviceId}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyView}
+      ListFooterComponent={hasMore ? footer : null}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={<PullToRefresh onRefresh={refresh} />}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  content: { padding: spacingScale.lg, paddingTop: spacingScale.xs },
+  cell: {
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  footer: { paddingTop: spacingScale.lg },
+}));

@@ -1,0 +1,104 @@
+import { getCommandOutcome } from '@tenlo/domain/commands';
+import { isControllable } from '@tenlo/domain/devices';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacingScale } from '../../constants/tokens';
+import { useRowLayout } from '../../hooks/useRowLayout';
+import { joinSentences } from '../../utils/joinSentences';
+import { Icon, Text } from '../common';
+import { StatusTag } from '../device/StatusTag';
+import { TaggedRow } from '../device/TaggedRow';
+
+const IMEI_SUFFIX_LENGTH = 4;
+
+const COMMAND_MARKERS = {
+  pending: { icon: 'time', color: 'warning' },
+  failed: { icon: 'alert-circle', color: 'danger' },
+  expired: { icon: 'alert-circle', color: 'danger' },
+};
+
+/** Each search and the cache have their own copy of a device, so the content compares primitives. */
+export function DeviceRow({ device, onPress }) {
+  const takesCommands = isControllable(device.status);
+  const command = takesCommands ? device.lastStatusCommand : null;
+  return (
+    <DeviceRowContent
+      id={device.id}
+      model={device.model}
+      customerRef={device.customerRef}
+      imei={device.imei}
+      status={device.status}
+      needsConnection={takesCommands && !device.connectedAt}
+      commandType={command?.type}
+      commandOutcome={command && getCommandOutcome(command)}
+      onPress={onPress}
+    />
+  );
+}
+
+function listMarkers({ needsConnection, commandType, commandOutcome }, t) {
+  const markers = [];
+  if (needsConnection) {
+    markers.push({ icon: 'unlink', color: 'warning', label: t('inventory.row.notConnected') });
+  }
+  if (commandOutcome in COMMAND_MARKERS) {
+    const label = t(`commands.${commandType}.outcomes.${commandOutcome}`);
+    markers.push({ ...COMMAND_MARKERS[commandOutcome], label });
+  }
+  return markers;
+}
+
+const DeviceRowContent = memo(function DeviceRowContent(props) {
+  const { id, model, customerRef, imei, status, onPress } = props;
+  const { t } = useTranslation();
+  const digits = imei.slice(-IMEI_SUFFIX_LENGTH);
+  const markers = listMarkers(props, t);
+  const accessibleName = joinSentences(
+    model,
+    t(`device.status.${status}`),
+    ...markers.map(({ label }) => label),
+    t('inventory.row.identifiers', { customerRef, digits }),
+  );
+
+  return (
+    <TaggedRow
+      aria-label={accessibleName}
+      icon="phone-portrait-outline"
+      title={model}
+      numberOfLines={2}
+      tag={<StatusTag status={status} />}
+      onPress={() => onPress(id)}
+    >
+      <Identifiers customerRef={customerRef} digits={digits} />
+      {markers.map(({ icon, color, label }) => (
+        <View key={icon} style={styles.marker}>
+          <Icon name={icon} size={13} color={color} />
+          <Text variant="tag" color={color} style={styles.shrinking}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </TaggedRow>
+  );
+});
+
+/** A long `customerRef` loses its middle, and the IMEI's digits always stay whole. */
+function Identifiers({ customerRef, digits }) {
+  const { isStacked } = useRowLayout();
+  return (
+    <View style={!isStacked && styles.identifiers}>
+      <Text variant="meta" numberOfLines={1} ellipsizeMode="middle" style={styles.shrinking}>
+        {customerRef}
+      </Text>
+      {!isStacked && <Text variant="meta">·</Text>}
+      <Text variant="meta">IMEI …{digits}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  identifiers: { flexDirection: 'row', gap: 3 },
+  marker: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs, marginTop: 3 },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacingScale } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useInventory } from '../../hooks/useInventory';
+import { Screen, Skeleton } from '../common';
+import { LoadErrorPanel } from '../device/LoadErrorPanel';
+import { PullToRefresh } from '../device/PullToRefresh';
+import { RowsSkeleton } from '../device/RowsSkeleton';
+import { WaitingDraftsNotice } from '../drafts/WaitingDraftsNotice';
+import { CacheNotice } from './CacheNotice';
+import { DeviceList } from './DeviceList';
+import { InventorySearch } from './InventorySearch';
+import { NoDevicesView } from './NoDevicesView';
+import { NoMatchView } from './NoMatchView';
+import { StatusChips } from './StatusChips';
+
+const SKELETON_ROW_COUNT = 8;
+
+export function StoreInventory({ header }) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState(null);
+  const [searchText, setSearchText] = useState('');
+  const inventory = useInventory({ status, searchText });
+  const { devices, hasData, hasMore, isLoading, error, refresh } = inventory;
+
+  const resultSummary = hasMore
+    ? t('inventory.search.manyResults')
+    : t('inventory.search.results', { count: devices.length });
+  useAnnouncement(searchText && !isLoading && resultSummary);
+
+  const isFiltered = status !== null || searchText !== '';
+  if (devices.length === 0 && !isFiltered && (hasData || error)) {
+    return (
+      <Screen header={header} refreshControl={<PullToRefresh onRefresh={refresh} />}>
+        <CacheNotice inventory={inventory} />
+        <WaitingDraftsNotice />
+        <View style={styles.centered}>
+          {hasData ? <NoDevicesView /> : <LoadErrorPanel error={error} onRetry={refresh} />}
+        </View>
+      </Screen>
+    );
+  }
+
+  const controls = (
+    <View style={styles.controls}>
+      <CacheNotice inventory={inventory} />
+      <InventorySearch onSearch={setSearchText} />
+      <StatusChips
+        statusCounts={inventory.statusCounts}
+        totalCount={inventory.totalCount}
+        selectedStatus={status}
+        onSelect={setStatus}
+      />
+      {!searchText && <WaitingDraftsNotice />}
+    </View>
+  );
+
+  function renderEmptyView() {
+    if (isLoading) {
+      return (
+        <Skeleton>
+          <RowsSkeleton rowCount={SKELETON_ROW_COUNT} />
+        </Skeleton>
+      );
+    }
+    if (error && !hasData) return <LoadErrorPanel error={error} onRetry={refresh} />;
+    return (
+      <NoMatchView
+        status={status}
+        searchText={searchText}
+        isPartial={inventory.isPartial}
+        onShowAll={() => setStatus(null)}
+      />
+    );
+  }
+
+  return (
+    <Screen header={header} scrollable={false}>
+      <DeviceList inventory={inventory} header={controls} emptyView={renderEmptyView()} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacingScale.md, paddingBottom: spacingScale.md },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,43 @@
+import { formatImei } from '@tenlo/domain/imei';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ErrorNotice, Notice, Screen, Spinner, TopBar } from '../components/common';
+import { ImeiScanner } from '../components/enroll/ImeiScanner';
+import { useDeviceLookup } from '../hooks/useDeviceLookup';
+
+export function DeviceScanScreen({ navigation }) {
+  const { t } = useTranslation();
+  const lookup = useDeviceLookup(({ id: deviceId }) => {
+    if (navigation.isFocused()) navigation.replace('DeviceDetail', { deviceId });
+  });
+
+  return (
+    <Screen header={<TopBar title={t('inventory.scan.title')} onBack={navigation.goBack} />}>
+      <ImeiScanner
+        onImei={lookup.submit}
+        deniedMessage={t('inventory.scan.denied')}
+        style={styles.scanner}
+      />
+      {lookup.isPending && (
+        <Notice
+          tone="brand"
+          icon="search"
+          title={t('inventory.scan.searching')}
+          action={<Spinner />}
+        />
+      )}
+      {lookup.missingImei && (
+        <Notice
+          tone="danger"
+          title={t('inventory.scan.notFound.title')}
+          message={t('inventory.scan.notFound.message', { imei: formatImei(lookup.missingImei) })}
+        />
+      )}
+      <ErrorNotice error={lookup.error} onRetry={lookup.retry} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { flex: 1 },
+});
