@@ -2,22 +2,27 @@ import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { ApiError } from '@tenlo/domain/errors';
 
-/**
- * Stores photos as `<first two characters of deviceId>/<deviceId>/<kind>.<size>.jpg`. The names
- * are deterministic, so a retry overwrites whatever an interrupted upload left.
- */
+/** The path is deterministic, so a retry overwrites whatever an interrupted upload left. */
+export function getPhotoFilePath(rootDirectory, { deviceId, kind, size }) {
+  return path.join(getDeviceDirectory(rootDirectory, deviceId), `${kind}.${size}.jpg`);
+}
+
 export function createPhotoStorage(rootDirectory) {
-  const getDirectory = (deviceId) => path.join(rootDirectory, deviceId.slice(0, 2), deviceId);
-  const getFilePath = ({ deviceId, kind, size }) =>
-    path.join(getDirectory(deviceId), `${kind}.${size}.jpg`);
+  const getFilePath = (key) => getPhotoFilePath(rootDirectory, key);
 
   return {
     /** The caller must hold the device's lock, since the temporary name is not unique. */
     writePhoto: (key, bytes) => writeAtomically(getFilePath(key), bytes).catch(throwUnavailable),
     readPhoto: (key) => readFile(getFilePath(key)).catch(throwUnavailable),
     deletePhotos: (deviceId) =>
-      rm(getDirectory(deviceId), { recursive: true, force: true }).catch(throwUnavailable),
+      rm(getDeviceDirectory(rootDirectory, deviceId), { recursive: true, force: true }).catch(
+        throwUnavailable,
+      ),
   };
+}
+
+function getDeviceDirectory(rootDirectory, deviceId) {
+  return path.join(rootDirectory, deviceId.slice(0, 2), deviceId);
 }
 
 async function writeAtomically(filePath, bytes) {
