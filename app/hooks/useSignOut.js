@@ -1,6 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { endSession } from '../redux/sessionThunks';
 import { selectUnsentDraftCount } from '../redux/draftSelectors';
+import { deleteOwnDrafts } from '../redux/draftThunks';
+import { endSession } from '../redux/sessionThunks';
 import { useServices } from './useServices';
 import { useSubmit } from './useSubmit';
 
@@ -19,7 +20,8 @@ export function useSignOut() {
     }),
     deletion: useSubmit({
       mutationFn: accountService.requestDeletion,
-      onSuccess: () => dispatch(endSession('deleted')),
+      onSuccess: () =>
+        Promise.allSettled([dispatch(deleteOwnDrafts()), dispatch(endSession('deleted'))]),
     }),
   };
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { themes } from '../../constants/themes';
-import { spacingScale } from '../../constants/tokens';
+import { radii, spacingScale } from '../../constants/tokens';
 import { ThemeContext } from '../../hooks/useTheme';
 import { CameraPreview, ErrorNotice, IconButton } from '../common';
 
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   frame: {
     justifyContent: 'center',
     overflow: 'hidden',
-    borderRadius: 24,
+    borderRadius: radii.card,
     backgroundColor: themes.dark.colors.card,
   },
   error: { margin: spacingScale.lg },

@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCameraState } from '../../hooks/useCameraState';
 import { useImeiScan } from '../../hooks/useImeiScan';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
-import { Icon, Text } from '../common';
+import { CameraCaption } from './CameraCaption';
 import { CameraFrame } from './CameraFrame';
 
 const CORNERS = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'];
@@ -33,20 +33,7 @@ export function Viewfinder({ isEnabled, onImei, style }) {
           <View key={corner} style={[styles.corner, styles[corner], hint && styles.warning]} />
         ))}
       </View>
-      <View style={styles.captionRow}>
-        <View style={styles.caption}>
-          {hint && <Icon name="warning" size={16} color="warning" />}
-          <Text
-            variant="meta"
-            color={hint ? 'warning' : 'strong'}
-            centered={!hint}
-            maxFontSizeMultiplier={1.4}
-            style={styles.captionText}
-          >
-            {hintText ?? t('enroll.scanner.instruction')}
-          </Text>
-        </View>
-      </View>
+      <CameraCaption isWarning={hint !== null} text={hintText ?? t('enroll.scanner.instruction')} />
     </CameraFrame>
   );
 }
@@ -72,22 +59,4 @@ const styles = StyleSheet.create({
   topRight: { top: 0, right: 0, transform: [{ rotate: '90deg' }] },
   bottomRight: { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
   bottomLeft: { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
-  captionRow: {
-    position: 'absolute',
-    left: spacingScale.sm,
-    right: spacingScale.sm,
-    bottom: '4%',
-    alignItems: 'center',
-  },
-  caption: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacingScale.sm,
-    paddingHorizontal: spacingScale.md,
-    paddingVertical: 6,
-    borderRadius: radii.button,
-    backgroundColor: 'rgba(11, 12, 18, 0.82)',
-  },
-  captionText: { flexShrink: 1 },
 });

@@ -1,11 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { INELIGIBILITY_REASONS } from '@tenlo/domain/devices';
+import { canLeaveDevice } from '../../services/offline/retryPolicy';
 import { signedOut } from './session';
 
 /** A change to the fields of a draft needs a new `version` and a `migrate` function. */
 export const draftsPersistence = { version: 1, whitelist: ['drafts'] };
 
-const TRANSIENT_STATE = {
+const SIGN_IN_STATE = {
   /** The draft in the wizard. */
   openDraftId: null,
   /** A queued draft whose write to disk has not finished. It still counts as `editing`. */
@@ -30,9 +30,9 @@ const EMPTY_DRAFT = {
   photos: {},
   /** The kinds of which the server may hold an older photo. */
   retakenKinds: [],
-  /** The last body of POST /devices, or null if the server has no device for this draft. */
+  /** The last body of POST /devices, or null if no `enrolling` device can exist for this draft. */
   sentFields: null,
-  /** `{ reason, photoKind, deviceId }` while the status is `rejected`. */
+  /** `{ reason, photoKind }` while the status is `rejected`. */
   rejection: null,
 };
 
@@ -48,9 +48,18 @@ function removeDraft(state, draftId) {
   state.drafts = state.drafts.filter(({ id }) => id !== draftId);
 }
 
+function rejectDraft(draft, rejection) {
+  Object.assign(draft, { status: 'rejected', rejection });
+  if (!canLeaveDevice(rejection)) draft.sentFields = null;
+}
+
+function clearFailure(state, draftId) {
+  state.failedDraftIds = state.failedDraftIds.filter((id) => id !== draftId);
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: { drafts: [], ...TRANSIENT_STATE },
+  initialState: { drafts: [], isSubmitting: false, ...SIGN_IN_STATE },
   reducers: {
     /** `payload` is `{ id, userId, storeId, storeName, imei, createdAt }`. */
     draftStarted(state, { payload }) {
@@ -58,6 +67,8 @@ export const draftsSlice = createSlice({
       state.openDraftId = payload.id;
     },
     draftOpened: createDraftReducer((draft, { step = draft.step }, state) => {
+      if (state.upload?.draftId === draft.id) return;
+      if (draft.rejection?.photoKind) delete draft.photos[draft.rejection.photoKind];
       Object.assign(draft, { status: 'editing', rejection: null, step });
       state.openDraftId = draft.id;
     }),
@@ -84,7 +95,7 @@ export const draftsSlice = createSlice({
     draftQueued: createDraftReducer((draft, { draftId }, state) => {
       Object.assign(draft, { status: 'queued', rejection: null });
       state.savingDraftId = draftId;
-      state.failedDraftIds = state.failedDraftIds.filter((id) => id !== draftId);
+      clearFailure(state, draftId);
     }),
     saveSucceeded(state) {
       state.savingDraftId = null;
@@ -93,6 +104,12 @@ export const draftsSlice = createSlice({
       Object.assign(draft, { status, rejection });
       state.savingDraftId = null;
     }),
+    submissionStarted(state) {
+      state.isSubmitting = true;
+    },
+    submissionEnded(state) {
+      state.isSubmitting = false;
+    },
     uploadStarted: createDraftReducer((draft, { draftId, sentFields }, state) => {
       draft.sentFields = sentFields;
       state.upload = { draftId, photoCount: 0 };
@@ -100,16 +117,15 @@ export const draftsSlice = createSlice({
     uploadProgressed: createDraftReducer((draft, { draftId, device }, state) => {
       Object.assign(draft, { brand: device.brand, model: device.model });
       state.upload = { draftId, photoCount: device.photos.length };
-      state.failedDraftIds = state.failedDraftIds.filter((id) => id !== draftId);
+      clearFailure(state, draftId);
     }),
-    attemptFailed(state, { payload: { draftId } }) {
-      if (!state.failedDraftIds.includes(draftId)) state.failedDraftIds.push(draftId);
+    uploadFailed: createDraftReducer((draft, { draftId, rejection }, state) => {
       state.upload = null;
-    },
-    draftRejected: createDraftReducer((draft, { rejection }, state) => {
-      Object.assign(draft, { status: 'rejected', rejection });
-      if (INELIGIBILITY_REASONS.includes(rejection.reason)) draft.sentFields = null;
-      state.upload = null;
+      if (draft.status === 'discarded') return;
+
+      clearFailure(state, draftId);
+      if (rejection) rejectDraft(draft, rejection);
+      else state.failedDraftIds.push(draftId);
     }),
     draftConfirmed(state, { payload: { draftId, device } }) {
       removeDraft(state, draftId);
@@ -121,20 +137,21 @@ export const draftsSlice = createSlice({
       else removeDraft(state, draftId);
     }),
     draftRemoved: (state, { payload }) => removeDraft(state, payload.draftId),
+    userDraftsRemoved(state, { payload: userId }) {
+      state.drafts = state.drafts.filter((draft) => draft.userId !== userId);
+    },
   },
   extraReducers: (builder) =>
-    builder.addCase(signedOut, ({ drafts }) => ({ drafts, ...TRANSIENT_STATE })),
+    builder.addCase(signedOut, (state) => ({ ...state, ...SIGN_IN_STATE })),
 });
 
 export const {
-  attemptFailed,
   customerRefChanged,
   draftClosed,
   draftConfirmed,
   draftDiscarded,
   draftOpened,
   draftQueued,
-  draftRejected,
   draftRemoved,
   draftStarted,
   imeiEntered,
@@ -143,6 +160,10 @@ export const {
   saveFailed,
   saveSucceeded,
   stepChanged,
+  submissionEnded,
+  submissionStarted,
+  uploadFailed,
   uploadProgressed,
   uploadStarted,
+  userDraftsRemoved,
 } = draftsSlice.actions;

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import { PageHeader } from '../common';
+
+/** The header of the Enroll tab before and after the wizard's steps. */
+export function EnrollHeader({ storeName }) {
+  const { t } = useTranslation();
+  return (
+    <PageHeader
+      caption={storeName}
+      captionIcon="storefront-outline"
+      title={t('common.tabs.Enroll')}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { IMEI_LENGTH } from '@tenlo/domain/imei';
+import { useTranslation } from 'react-i18next';
+import { useImeiField } from '../../hooks/useImeiField';
+import { Button, Text, TextField } from '../common';
+import { WaitingDraftsNotice } from '../drafts/WaitingDraftsNotice';
+import { ImeiScanner } from './ImeiScanner';
+import { WizardStep } from './WizardStep';
+
+export function ImeiStep({ draft, wizard, onDiscard }) {
+  const { t } = useTranslation();
+  const { text, imei, error, digitCount, changeText, finishEditing } = useImeiField(draft?.imei);
+
+  function submitImei() {
+    if (imei) wizard.enterImei(imei);
+    else finishEditing();
+  }
+
+  const renderField = ({ isCameraDenied }) => (
+    <TextField
+      tabular
+      label={isCameraDenied ? t('enroll.imei.type') : t('enroll.imei.typeInstead')}
+      aria-label={t('device.imei')}
+      placeholder={t('enroll.imei.placeholder')}
+      hint={t('enroll.imei.hint')}
+      error={error && t(`enroll.imei.errors.${error}`)}
+      trailing={
+        <Text tabular variant="meta" color={imei ? 'success' : 'hint'} maxFontSizeMultiplier={1}>
+          {`${digitCount}/${IMEI_LENGTH}`}
+        </Text>
+      }
+      value={text}
+      onChangeText={changeText}
+      onBlur={finishEditing}
+      onSubmitEditing={submitImei}
+      inputMode="numeric"
+      returnKeyType="go"
+      autoComplete="off"
+      autoCorrect={false}
+      maxFontSizeMultiplier={1.3}
+    />
+  );
+
+  return (
+    <WizardStep
+      step="imei"
+      onDiscard={onDiscard}
+      footer={<Button label={t('enroll.imei.check')} disabled={!imei} onPress={submitImei} />}
+    >
+      <ImeiScanner
+        onImei={wizard.enterImei}
+        deniedMessage={t('enroll.imei.cameraDenied')}
+        renderAlternative={renderField}
+      />
+      <WaitingDraftsNotice />
+    </WizardStep>
+  );
+}

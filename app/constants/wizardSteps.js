@@ -1,0 +1,1 @@
+export const WIZARD_STEPS = ['imei', 'eligibility', 'photos', 'review'];
