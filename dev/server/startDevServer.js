@@ -10,6 +10,7 @@ import { createPhotoStorage } from '@tenlo/server/src/photos/createPhotoStorage.
 import { KEY_BYTES } from '@tenlo/server/src/security/encryption.js';
 import { seedCompanies } from '../demo/seedCompanies.js';
 import { createAdjustableClock } from '../standIns/createAdjustableClock.js';
+import { registerAdminSessionRoutes } from './adminSessionRoutes.js';
 import { CORS_OPTIONS } from './corsOptions.js';
 import { createSwitchableFaceVerifier } from './createSwitchableFaceVerifier.js';
 import { registerDevRoutes } from './devRoutes.js';
@@ -51,6 +52,7 @@ export async function startDevServer({
   const server = createServer(context);
   server.register(cors, CORS_OPTIONS);
   server.register(registerDevRoutes, { context, emails: smtpServer.emails });
+  server.register(registerAdminSessionRoutes, { context });
   for (const plugin of plugins) server.register(plugin, { context });
   await server.listen({ host, port });
   // With port 0, the public address is known only now.

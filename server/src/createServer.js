@@ -10,6 +10,7 @@ import { registerJsonBodyParser } from './http/jsonBodyParser.js';
 import { compileValidator } from './http/validation.js';
 import { scheduleMaintenance } from './maintenance/maintenanceService.js';
 import { registerAppApi } from './registerAppApi.js';
+import { registerBackOffice } from './registerBackOffice.js';
 
 // The time to receive a whole request: enough for a photo on a very slow connection.
 const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
@@ -39,6 +40,7 @@ export function createServer(context) {
   closeConnectionsOnShutdown(server);
 
   server.register(registerAppApi, { context });
+  server.register(registerBackOffice, { context });
   server.register(registerAgentRoutes, { context });
   server.register(scheduleMaintenance, { context });
   return server;

@@ -1,3 +1,4 @@
+import { AUDIT_ACTIONS } from '@tenlo/domain/auditActions';
 import { insertAuditEvent } from './auditQueries.js';
 
 /**
@@ -5,8 +6,16 @@ import { insertAuditEvent } from './auditQueries.js';
  * when no person caused it. `details` must not hold a person's name or email address.
  */
 export function recordAuditEvent(transaction, actor, { details = {}, ...event }) {
+  if (!AUDIT_ACTIONS.includes(event.action)) {
+    throw new Error(`action must be one of AUDIT_ACTIONS, received ${event.action}`);
+  }
   const { companyId, userId } = actor;
   return insertAuditEvent(transaction, { companyId, userId, details, ...event });
+}
+
+/** Records an event about data that has no id of its own. Its target is the company. */
+export function recordCompanyEvent(transaction, actor, event) {
+  return recordAuditEvent(transaction, actor, { targetId: actor.companyId, ...event });
 }
 
 /** Records an event whose target is the device `deviceId` itself. */

@@ -1,3 +1,10 @@
+import { acquireAdvisoryLock } from '../database/advisoryLocks.js';
+
+/** Two transactions that insert the same keys in different orders would otherwise deadlock. */
+export function lockCatalog(transaction, companyId) {
+  return acquireAdvisoryLock(transaction, `catalog:${companyId}`);
+}
+
 export async function isImeiBlocklisted(executor, companyId, imei) {
   const entry = await executor.queryRow(
     'SELECT imei FROM blocklist_entries WHERE company_id = $1 AND imei = $2',

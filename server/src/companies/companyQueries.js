@@ -6,8 +6,8 @@ export function insertCompany(executor, { name, locales }, now) {
   );
 }
 
-export function findCompany(executor, companyId) {
-  return executor.queryRow('SELECT id, name, locales FROM companies WHERE id = $1', [companyId]);
+export function selectCompanies(executor) {
+  return executor.queryRows('SELECT id, name, locales FROM companies ORDER BY created_at');
 }
 
 export function insertRole(executor, companyId, { name, permissions }) {

@@ -1,22 +1,23 @@
+import path from 'node:path';
 import { SECOND_MS } from '@tenlo/domain/durations';
 import { deriveKeys } from '../security/encryption.js';
 import { environmentSchema } from './environmentSchema.js';
 
 const FACE_TIMEOUT_MS = 10 * SECOND_MS;
+const BACK_OFFICE_DIRECTORY = path.join(import.meta.dirname, '../../../backoffice/dist');
 
 /** Reads the production configuration. Throws one error that lists every problem. */
 export function readConfig(environment) {
-  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const { data, error } = environmentSchema.safeParse(variables);
-
-  const problems = (error?.issues ?? []).map(
-    ({ path: [name], message }) => `${name} ${variables[name] ? message : 'is required'}`,
+  return buildConfig(
+    parseVariables(environmentSchema, environment, findTransportProblems(environment)),
   );
-  problems.push(...findTransportProblems(variables));
-  if (problems.length > 0) {
-    throw new Error(['Invalid configuration:', ...new Set(problems)].join('\n  - '));
-  }
-  return buildConfig(data);
+}
+
+/** Reads the part of the configuration that the operator's commands use. */
+export function readOperatorConfig(environment) {
+  const schema = environmentSchema.pick({ DATABASE_URL: true, PUBLIC_URL: true });
+  const variables = parseVariables(schema, environment);
+  return { databaseUrl: variables.DATABASE_URL, publicUrl: variables.PUBLIC_URL };
 }
 
 /** Builds `context.config` from variables that `environmentSchema` has parsed. */
@@ -34,6 +35,7 @@ export function buildConfig(variables) {
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     photoDirectory: variables.PHOTO_DIRECTORY,
+    backOfficeDirectory: BACK_OFFICE_DIRECTORY,
     ...deriveKeys(variables.ENCRYPTION_KEY),
     faceWorkerCount: variables.FACE_WORKER_COUNT,
     faceTimeoutMs: FACE_TIMEOUT_MS,
@@ -50,6 +52,20 @@ export function buildConfig(variables) {
       back_office: [publicUrl],
     },
   };
+}
+
+function parseVariables(schema, environment, otherProblems = []) {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { data, error } = schema.safeParse(variables);
+
+  const problems = (error?.issues ?? []).map(
+    ({ path: [name], message }) => `${name} ${variables[name] ? message : 'is required'}`,
+  );
+  problems.push(...otherProblems);
+  if (problems.length > 0) {
+    throw new Error(['Invalid configuration:', ...new Set(problems)].join('\n  - '));
+  }
+  return data;
 }
 
 function findTransportProblems({ TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXIES }) {

@@ -40,6 +40,13 @@ export function updateTrustedInstallation(executor, { companyId, userId, install
   );
 }
 
+export function updateFaceApproval(executor, { companyId, userId }, expiresAt) {
+  return executor.execute(
+    'UPDATE users SET face_approval_expires_at = $3 WHERE company_id = $1 AND id = $2',
+    [companyId, userId, expiresAt],
+  );
+}
+
 export function updateFaceLockout(executor, { companyId, userId }, lockedUntil) {
   return executor.execute(
     'UPDATE users SET face_locked_until = $3 WHERE company_id = $1 AND id = $2',

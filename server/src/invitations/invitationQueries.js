@@ -27,7 +27,7 @@ export function findInvitationByCode(executor, codeHash) {
 
 export function lockInvitation(transaction, companyId, invitationId) {
   return transaction.queryRow(
-    'SELECT status, expires_at FROM invitations WHERE company_id = $1 AND id = $2 FOR UPDATE',
+    'SELECT id, email, status, expires_at FROM invitations WHERE company_id = $1 AND id = $2 FOR UPDATE',
     [companyId, invitationId],
   );
 }
@@ -40,9 +40,17 @@ export function updateInvitationStatus(executor, companyId, invitationId, status
   ]);
 }
 
-export function markInvitationDelivered(executor, companyId, invitationId, now) {
+export function replaceInvitationCode(executor, companyId, invitationId, { codeHash, expiresAt }) {
   return executor.execute(
-    'UPDATE invitations SET delivered_at = $3 WHERE company_id = $1 AND id = $2',
-    [companyId, invitationId, now],
+    `UPDATE invitations SET code_hash = $3, expires_at = $4, status = 'pending', delivered_at = NULL
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, invitationId, codeHash, expiresAt],
+  );
+}
+
+export function markInvitationDelivered(executor, companyId, codeHash, now) {
+  return executor.execute(
+    'UPDATE invitations SET delivered_at = $3 WHERE company_id = $1 AND code_hash = $2',
+    [companyId, codeHash, now],
   );
 }

@@ -10,14 +10,19 @@ import {
   markInvitationDelivered,
 } from './invitationQueries.js';
 
-/** Saves an invitation and emails it. Returns `{ id, code }`; no API response may hold `code`. */
-export async function createInvitation(context, actor, { email, roleId, storeIds, locale }) {
+/**
+ * Saves an invitation and emails it. `checkPreconditions(transaction, now)` can refuse it by
+ * throwing. Returns `{ id, code }`; no API response may hold `code`.
+ */
+export async function createInvitation(context, actor, input, checkPreconditions) {
   const { database, clock, config } = context;
+  const { email, roleId, storeIds, locale } = input;
   const code = generateCode();
   const codeHash = hashWithKey(config, code);
 
   const invitation = await database.runTransaction(async (transaction) => {
     const now = clock.now();
+    await checkPreconditions?.(transaction, now);
     await insertInvitation(transaction, {
       companyId: actor.companyId,
       codeHash,
@@ -51,10 +56,11 @@ export async function redeemInvitation(context, code, clientAddress) {
 }
 
 /** When SMTP fails, the invitation stays saved with a null `deliveredAt`. */
-async function deliverInvitation({ database, clock, config, mailer }, invitation, code) {
+export async function deliverInvitation({ database, clock, config, mailer }, invitation, code) {
   const url = `${config.publicUrl}/invite/${code}?locale=${invitation.locale}`;
   const isDelivered = await mailer.send(buildInvitationEmail(invitation, { code, url }));
   if (isDelivered) {
-    await markInvitationDelivered(database, invitation.companyId, invitation.id, clock.now());
+    const codeHash = hashWithKey(config, code);
+    await markInvitationDelivered(database, invitation.companyId, codeHash, clock.now());
   }
 }

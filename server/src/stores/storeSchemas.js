@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../http/schemas.js';
 
-const storeSchema = z
+export const storeSchema = z
   .object({
     id: z.string(),
     companyId: z.string(),

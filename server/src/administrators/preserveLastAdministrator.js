@@ -1,0 +1,18 @@
+import { ApiError } from '@tenlo/domain/errors';
+import { acquireAdvisoryLock } from '../database/advisoryLocks.js';
+import { countActiveAdministrators } from './administratorQueries.js';
+
+/**
+ * Runs `change`, and throws if it removed the company's last active administrator, or the last one
+ * who has a passkey to sign in with. The lock stops two administrators from removing each other.
+ */
+export async function preserveLastAdministrator(transaction, companyId, change) {
+  await acquireAdvisoryLock(transaction, `administrators:${companyId}`);
+  const before = await countActiveAdministrators(transaction, companyId);
+  await change();
+  const after = await countActiveAdministrators(transaction, companyId);
+
+  if (Object.keys(before).some((countName) => before[countName] > 0 && after[countName] === 0)) {
+    throw new ApiError('last_administrator', 'No other active administrator can sign in');
+  }
+}

@@ -1,0 +1,47 @@
+// The columns of each import, for `readTable`. A `headerPattern` is tested against the header's
+// letters and digits in lower case, without accents. `labels` are the template's headers.
+import { NOTE_LENGTH } from '@tenlo/domain/backOffice';
+import { parseImeiCell, parseTac } from '@tenlo/domain/csvImport';
+import { LIMITS } from '@tenlo/domain/limits';
+import { isValidText, normalizeText } from '@tenlo/domain/text';
+
+export const MODEL_COLUMNS = [
+  {
+    name: 'tac',
+    labels: { en: 'TAC', es: 'TAC' },
+    headerPattern: /^((codigo|numero(de)?)?tacs?(code|number)?|typeallocationcode)$/,
+    parseCell: parseTac,
+  },
+  {
+    ...createTextColumn('brand', LIMITS.nameLength),
+    labels: { en: 'Brand', es: 'Marca' },
+    headerPattern: /^(brand(name)?|make|manufacturer|marca|fabricante)$/,
+  },
+  {
+    ...createTextColumn('model', LIMITS.nameLength),
+    labels: { en: 'Model', es: 'Modelo' },
+    headerPattern: /^(model(name)?|(nombredel)?modelo)$/,
+  },
+];
+
+export const BLOCKLIST_COLUMNS = [
+  {
+    name: 'imei',
+    labels: { en: 'IMEI', es: 'IMEI' },
+    // "nmero" is what remains of "Número" in a file that is not UTF-8.
+    headerPattern: /^((nu?mero|num|nro|no?|co?digo)(de)?)?imeis?(1|number|no)?$/,
+    parseCell: parseImeiCell,
+  },
+  {
+    ...createTextColumn('note', NOTE_LENGTH),
+    labels: { en: 'Note', es: 'Nota' },
+    headerPattern: /^(not[ea]s?|reason|comments?|motivo|razo?n|comentarios?|observacio?n(es)?)$/,
+    isOptional: true,
+  },
+];
+
+function createTextColumn(name, maxLength) {
+  const parseCell = (text) =>
+    isValidText(text, maxLength) ? { [name]: normalizeText(text) } : { error: 'too_long' };
+  return { name, parseCell };
+}

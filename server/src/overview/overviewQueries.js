@@ -1,0 +1,63 @@
+import { buildConditionPredicate } from '../devices/deviceConditions.js';
+
+const CHART_DAY_COUNT = 30;
+
+export function findCompanyFigures(executor, companyId, timeZone, now) {
+  return executor.queryRow(
+    `SELECT json_build_object(
+              'hasStore', EXISTS (SELECT FROM stores WHERE company_id = $2),
+              'hasModels', EXISTS (SELECT FROM supported_tacs WHERE company_id = $2),
+              'hasInvitation', EXISTS (SELECT FROM invitations WHERE company_id = $2)
+            ) AS setup,
+            (SELECT count(*) FROM stores
+             WHERE company_id = $2
+               AND (SELECT true FROM devices
+                    WHERE store_id = stores.id AND status = 'active' LIMIT 1)) AS store_count,
+            (SELECT count(*) FROM devices
+             WHERE company_id = $2
+               AND released_at >= date_trunc('month', $1::timestamptz, $3)) AS released_this_month_count,
+            (SELECT count(*) FROM deletion_requests
+             WHERE company_id = $2 AND state = 'open') AS open_deletion_request_count,
+            count(*) AS pending_command_count,
+            count(*) FILTER (WHERE issued_at <= $1 - interval '24 hours') AS delayed_command_count
+     FROM commands WHERE company_id = $2 AND state = 'pending' AND expires_at > $1`,
+    [now, companyId, timeZone],
+  );
+}
+
+/** Only an `enrolling` row needs more than the index to tell its status. */
+export function countDevicesByStatus(executor, companyId, now) {
+  return executor.queryRows(
+    `SELECT status, count(*) AS device_count FROM devices
+     WHERE company_id = $2 AND status <> 'enrolling' GROUP BY 1
+     UNION ALL
+     SELECT get_device_status(status, enrollment_expires_at, $1), count(*) FROM devices
+     WHERE company_id = $2 AND status = 'enrolling' GROUP BY 1`,
+    [now, companyId],
+  );
+}
+
+export async function countDevicesInCondition(executor, companyId, condition, now) {
+  const { deviceCount } = await executor.queryRow(
+    // Not every condition reads $1, and PostgreSQL refuses a parameter that has no type.
+    `SELECT count(*) AS device_count, $1::timestamptz AS counted_at FROM devices
+     WHERE company_id = $2 AND ${buildConditionPredicate(condition)}`,
+    [now, companyId],
+  );
+  return deviceCount;
+}
+
+/** Completed enrollments per calendar day of `timeZone`, today last. */
+export function countDailyEnrollments(executor, companyId, timeZone, now) {
+  return executor.queryRows(
+    `SELECT to_char(day, 'YYYY-MM-DD') AS date,
+            (SELECT count(*) FROM devices
+             WHERE company_id = $2 AND status IN ('active', 'locked', 'released')
+               AND enrolled_at >= day AT TIME ZONE $3
+               AND enrolled_at < (day + interval '1 day') AT TIME ZONE $3) AS count
+     FROM generate_series(0, $4 - 1) AS days_ago,
+          date_trunc('day', $1::timestamptz AT TIME ZONE $3 - days_ago * interval '1 day') AS day
+     ORDER BY day`,
+    [now, companyId, timeZone, CHART_DAY_COUNT],
+  );
+}
