@@ -1,5 +1,7 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { PHOTO_KINDS } from '@tenlo/domain/devices';
-import { createPhotoStorage } from '@tenlo/server/src/photos/createPhotoStorage.js';
+import { getPhotoFilePath } from '@tenlo/server/src/photos/createPhotoStorage.js';
 import { renderPhoto } from '@tenlo/server/src/photos/renderPhoto.js';
 import sharp from 'sharp';
 import { SCENE_URLS } from '../app/cameraScenes.js';
@@ -10,13 +12,16 @@ export async function renderDemoPhotos() {
   return Object.fromEntries(await Promise.all(entries));
 }
 
-export async function writeDemoPhotos(photoDirectory, devices, photos) {
-  const { writePhoto } = createPhotoStorage(photoDirectory);
+/** Bypasses `photoStorage.writePhoto`, whose fsync per file is too slow for thousands of files. */
+export function writeDemoPhotos(photoDirectory, devices, photos) {
   for (const { id: deviceId, photoKinds } of devices) {
-    const keys = photoKinds.flatMap((kind) =>
-      Object.keys(photos[kind]).map((size) => ({ deviceId, kind, size })),
-    );
-    await Promise.all(keys.map((key) => writePhoto(key, photos[key.kind][key.size])));
+    for (const kind of photoKinds) {
+      for (const [size, bytes] of Object.entries(photos[kind])) {
+        const filePath = getPhotoFilePath(photoDirectory, { deviceId, kind, size });
+        mkdirSync(path.dirname(filePath), { recursive: true });
+        writeFileSync(filePath, bytes);
+      }
+    }
   }
 }
 

@@ -9,6 +9,7 @@ import { DEVICE_SCENARIOS, NEWEST_SCENARIO_NAMES } from './deviceScenarios.js';
 import { generateCommands } from './generateCommands.js';
 
 const HISTORY_DAYS = 150;
+const MIN_AGE_DAYS = 0.02;
 const CONNECTION_DELAY_MS = 2 * MINUTE_MS;
 const SERIAL_NUMBER_STEP = 1000;
 const CONTRACT_NUMBER_STEP = 14;
@@ -23,16 +24,23 @@ const FLEETS = [
 
 /** A company's demo devices, newest first. Only their timestamps depend on `now`. */
 export function generateDevices(companyIndex, now) {
-  return Array.from({ length: FLEETS[companyIndex].deviceCount }, (_, deviceIndex) =>
-    generateDevice(companyIndex, deviceIndex, now),
+  return generateAges(companyIndex).map((ageDays, deviceIndex) =>
+    generateDevice({ companyIndex, deviceIndex, ageDays, now }),
   );
 }
 
-function generateDevice(companyIndex, deviceIndex, now) {
-  const fleet = FLEETS[companyIndex];
+/** Ages in business days, ascending, for a fleet whose daily sales have grown linearly. */
+function generateAges(companyIndex) {
+  const random = createRandom(`ages:${companyIndex}`);
+  return Array.from({ length: FLEETS[companyIndex].deviceCount }, random.nextFraction)
+    .map((quantile) => MIN_AGE_DAYS + HISTORY_DAYS * (1 - Math.sqrt(quantile)))
+    .sort((first, second) => first - second);
+}
+
+function generateDevice({ companyIndex, deviceIndex, ageDays, now }) {
   const random = createRandom(`device:${companyIndex}:${deviceIndex}`);
-  const ageDays = getAgeDays((deviceIndex + 0.1 + random.nextFraction()) / (fleet.deviceCount + 1));
   const newestScenario = DEVICE_SCENARIOS[NEWEST_SCENARIO_NAMES[deviceIndex]];
+  const scenario = newestScenario ?? pickScenario(random, ageDays);
   const storeIndex = newestScenario ? 0 : random.pickItem(STORE_INDEXES);
   const staff = getDemoEmployees(companyIndex).filter(
     ({ accountState, storeIndexes }) =>
@@ -41,23 +49,11 @@ function generateDevice(companyIndex, deviceIndex, now) {
   const [locale] = DEMO_COMPANIES[companyIndex].locales;
 
   return {
-    ...generateIdentity(random, fleet, deviceIndex),
+    ...generateIdentity(random, FLEETS[companyIndex], deviceIndex),
     storeIndex,
     employee: random.pickItem(staff.filter(({ roleName }) => roleName !== 'admin')),
-    ...generateHistory(newestScenario ?? pickScenario(random, ageDays), {
-      random,
-      now,
-      locale,
-      staff,
-      // The jitter makes some days busier than others.
-      ageDays: newestScenario ? ageDays : ageDays + random.nextInteger(3),
-    }),
+    ...generateHistory(scenario, { random, now, locale, staff, ageDays }),
   };
-}
-
-/** The age at `quantile` of a fleet whose daily sales have grown linearly. */
-function getAgeDays(quantile) {
-  return HISTORY_DAYS * (1 - Math.sqrt(1 - quantile));
 }
 
 function pickScenario(random, ageDays) {

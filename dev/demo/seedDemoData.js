@@ -15,7 +15,7 @@ export async function seedDemoData({ context, photoDirectory }) {
   const now = clock.now();
   const fleets = DEMO_COMPANIES.map((_, companyIndex) => generateDevices(companyIndex, now));
   const photos = await renderDemoPhotos();
-  await writeDemoPhotos(photoDirectory, fleets.flat(), photos);
+  writeDemoPhotos(photoDirectory, fleets.flat(), photos);
   if (await hasDevice(database, fleets[0][0].id)) return false;
 
   await database.runTransaction(async (transaction) => {

@@ -13,15 +13,19 @@ export function createSimulator({ stateFile, initialStates = [], applyDelayMs })
   const findPhone = (imei) => phones.find((phone) => phone.getState().imei === imei);
   const getStates = () => phones.map((phone) => phone.getState());
 
-  function recordChange(phone) {
-    const { imei } = phone.getState();
-    phones = [phone, ...phones.filter((other) => other.getState().imei !== imei)];
+  function saveStates() {
     writeFileSync(`${stateFile}.tmp`, JSON.stringify(getStates()));
     renameSync(`${stateFile}.tmp`, stateFile);
   }
 
+  function recordChange(phone) {
+    const { imei } = phone.getState();
+    phones = [phone, ...phones.filter((other) => other.getState().imei !== imei)];
+    saveStates();
+  }
+
   return {
-    /** The most recently changed phone is first. */
+    /** The phone that was last connected or changed by a check-in is first. */
     getStates,
 
     start(serverUrl) {
@@ -43,6 +47,7 @@ export function createSimulator({ stateFile, initialStates = [], applyDelayMs })
       const phone = findPhone(imei);
       if (!phone) throw new ApiError('not_found', `No simulated phone has imei ${imei}`);
       phone.setOnline(isOnline);
+      saveStates();
       return phone.getState();
     },
 

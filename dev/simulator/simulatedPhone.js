@@ -16,7 +16,7 @@ export async function connectSimulatedPhone({ serverUrl, imei, activationCode, .
 
 /**
  * Runs one phone's agent until `stop` is called. It takes `applyDelayMs` to apply the commands of a
- * check-in, and calls `onChange` with each new state.
+ * check-in, and calls `onChange` with the new state when a check-in changes it.
  */
 export function startSimulatedPhone(initialState, { serverUrl, applyDelayMs = 0, onChange }) {
   let state = initialState;
@@ -57,7 +57,7 @@ export function startSimulatedPhone(initialState, { serverUrl, applyDelayMs = 0,
   function setOnline(isOnline) {
     abortController?.abort();
     abortController = new AbortController();
-    setState({ ...state, isOnline });
+    state = { ...state, isOnline };
     if (isOnline) runAgent(abortController.signal);
   }
 

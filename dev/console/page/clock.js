@@ -1,0 +1,22 @@
+import { sendRequest, startPolling } from './devApi.js';
+import { createHandler, getElement } from './dom.js';
+
+const timeFormat = new Intl.DateTimeFormat('en', { dateStyle: 'full', timeStyle: 'short' });
+
+export function setUpClock() {
+  startPolling(() => advanceClock(0), renderTime);
+  for (const button of getElement('clock-steps').children) {
+    button.onclick = createHandler(async () =>
+      renderTime(await advanceClock(Number(button.value))),
+    );
+  }
+}
+
+function advanceClock(advanceSeconds) {
+  return sendRequest('POST', '/clock', { advanceSeconds });
+}
+
+function renderTime({ now }) {
+  const time = timeFormat.format(new Date(now));
+  getElement('server-time').textContent = `${time}. A restart returns it to real time.`;
+}

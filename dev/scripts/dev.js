@@ -1,0 +1,15 @@
+import { buildBackOffice } from './support/backOfficeBuild.js';
+import { printInstructions } from './support/instructions.js';
+import { readAppNetworkOptions } from './support/networkOptions.js';
+import { runScript } from './support/runScript.js';
+import { startDemoServer } from './support/startDemoServer.js';
+import { startMetro } from './support/startMetro.js';
+
+runScript(async (script) => {
+  const options = await readAppNetworkOptions();
+  const server = await startDemoServer(options);
+  script.addCleanup(server.close);
+  buildBackOffice(script, { watch: true });
+  await startMetro(script, options);
+  printInstructions({ ...options, serverUrl: server.url, hasDatabase: true });
+});
