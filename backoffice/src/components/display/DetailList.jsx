@@ -1,0 +1,17 @@
+import styles from './DetailList.module.css';
+
+export function DetailList({ children }) {
+  return <dl>{children}</dl>;
+}
+
+export function DetailRow({ label, action, children }) {
+  return (
+    <div className={styles.row}>
+      <dt>{label}</dt>
+      <dd>
+        <span>{children}</span>
+        {action}
+      </dd>
+    </div>
+  );
+}

@@ -1,0 +1,40 @@
+.list {
+  display: grid;
+}
+
+.multiColumnList {
+  composes: list;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, max(350px, 50%)), 1fr));
+}
+
+.row {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 64px;
+  padding: 11px 20px;
+  border-top: 1px solid var(--hairline);
+  color: var(--text-hint);
+
+  &:has(.link:hover) {
+    background: var(--hover-fill);
+  }
+}
+
+.link {
+  color: var(--text-strong);
+  outline: none;
+
+  &::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+  }
+
+  &:focus-visible::after {
+    border-radius: var(--radius-box);
+    outline: 2px solid var(--primary);
+    outline-offset: -4px;
+  }
+}

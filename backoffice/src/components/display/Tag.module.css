@@ -1,0 +1,24 @@
+.tag {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 4px;
+  padding: 4px 9px;
+  border-radius: var(--radius-pill);
+  background: var(--tone-fill);
+  color: var(--tone-foreground);
+  font: var(--font-tag);
+  vertical-align: middle;
+  white-space: nowrap;
+
+  ion-icon {
+    margin-left: -2px;
+  }
+}
+
+.list {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
+}

@@ -1,0 +1,49 @@
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useWrite } from '../../api/useWrite';
+
+/**
+ * A form whose valid values go to `onSubmit`. `fieldErrors` maps an error's reason to the
+ * `{ field, message }` that shows it. An error that belongs to no field becomes `formError`.
+ */
+export function useWriteForm({
+  defaultValues = {},
+  onSubmit,
+  onSuccess,
+  successMessage,
+  fieldErrors = {},
+}) {
+  const form = useForm({ defaultValues });
+  const write = useWrite({ mutationFn: (values) => onSubmit(values), successMessage });
+  // A double click submits twice before `isPending` has rendered.
+  const isSubmittingRef = useRef(false);
+
+  function findFieldError({ reason, details }) {
+    if (fieldErrors[reason]) return fieldErrors[reason];
+    const isFormField = Object.hasOwn(defaultValues, details?.field);
+    return isFormField ? { field: details.field, message: 'validation.rejected' } : null;
+  }
+
+  function showFieldError(error) {
+    const fieldError = findFieldError(error);
+    if (fieldError)
+      form.setError(fieldError.field, { message: fieldError.message }, { shouldFocus: true });
+  }
+
+  function sendValues(values) {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    write.mutate(values, {
+      onSuccess,
+      onError: showFieldError,
+      onSettled: () => (isSubmittingRef.current = false),
+    });
+  }
+
+  return {
+    form,
+    submitForm: form.handleSubmit(sendValues),
+    isPending: write.isPending,
+    formError: write.error && !findFieldError(write.error) ? write.error : null,
+  };
+}

@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SearchInput, Select, TextInput } from '../controls/inputs';
+import { ToggleGroup } from '../controls/ToggleGroup';
+import styles from './filters.module.css';
+
+const SEARCH_DEBOUNCE_MS = 250;
+const ALL_VALUE = 'all';
+
+export function FilterBar({ children }) {
+  return (
+    <div className={styles.bar} role="search">
+      {children}
+    </div>
+  );
+}
+
+export function SearchFilter({ label, value, onChange }) {
+  // Null whenever the URL has caught up, so the field also follows Back and "Clear filters".
+  const [pendingText, setPendingText] = useState(null);
+
+  const commitText = useEffectEvent(() => {
+    onChange(pendingText);
+    setPendingText(null);
+  });
+
+  useEffect(() => {
+    if (pendingText === null) return;
+    const timer = setTimeout(commitText, SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [pendingText]);
+
+  return (
+    <SearchInput
+      label={label}
+      value={pendingText ?? value}
+      onChange={(event) => setPendingText(event.target.value)}
+    />
+  );
+}
+
+/** `options` are `{ value, label }`. The empty value means no filter and reads `allLabel`. */
+export function SelectFilter({ label, allLabel, options, value, onChange }) {
+  return (
+    <Select
+      aria-label={label}
+      emptyLabel={allLabel}
+      options={options}
+      value={value}
+      onChange={(event) => onChange(event.target.value)}
+    />
+  );
+}
+
+export function ChipFilter({ label, allLabel, options, value, onChange }) {
+  return (
+    <ToggleGroup
+      variant="chips"
+      label={label}
+      options={[{ value: ALL_VALUE, label: allLabel }, ...options]}
+      value={value || ALL_VALUE}
+      onChange={(nextValue) => onChange(nextValue === ALL_VALUE ? '' : nextValue)}
+    />
+  );
+}
+
+/** `from` and `to` are the `{ value, onChange }` of the first and last day. */
+export function DateRangeFilter({ from, to }) {
+  const { t } = useTranslation();
+
+  return (
+    <div className={styles.bar}>
+      <DateFilter label={t('common.from')} max={to.value} {...from} />
+      <DateFilter label={t('common.to')} min={from.value} {...to} />
+    </div>
+  );
+}
+
+function DateFilter({ label, onChange, ...inputProps }) {
+  return (
+    <label className={styles.date}>
+      {label}
+      <TextInput type="date" onChange={(event) => onChange(event.target.value)} {...inputProps} />
+    </label>
+  );
+}

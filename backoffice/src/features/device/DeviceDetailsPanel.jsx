@@ -1,0 +1,62 @@
+import { createOutline, swapHorizontalOutline } from 'ionicons/icons';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/controls/Button';
+import { DetailList, DetailRow } from '../../components/display/DetailList';
+import { Panel } from '../../components/display/Panel';
+import { Imei } from '../../components/display/values';
+import { useFormatters } from '../../localization/useFormatters';
+import { LastCheckIn } from '../devices/deviceDisplay';
+import { EmployeeLink } from '../employees/employeeDisplay';
+import { ContractDialog } from './dialogs/ContractDialog';
+import { MoveDeviceDialog } from './dialogs/MoveDeviceDialog';
+
+export function DeviceDetailsPanel({ device, openDialog }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const isEditable = device.status !== 'enrolling' && device.status !== 'rejected';
+
+  const contractButton = (
+    <IconButton
+      icon={createOutline}
+      label={t('device.contract.title')}
+      onClick={() => openDialog(ContractDialog)}
+    />
+  );
+  const storeButton = (
+    <IconButton
+      icon={swapHorizontalOutline}
+      label={t('device.move.title')}
+      onClick={() => openDialog(MoveDeviceDialog)}
+    />
+  );
+
+  return (
+    <Panel title={t('common.details')}>
+      <DetailList>
+        <DetailRow label={t('devices.fields.imei')}>
+          <Imei value={device.imei} />
+        </DetailRow>
+        <DetailRow label={t('devices.fields.contract')} action={isEditable && contractButton}>
+          {device.customerRef}
+        </DetailRow>
+        <DetailRow label={t('devices.fields.store')} action={isEditable && storeButton}>
+          {device.storeName}
+        </DetailRow>
+        <DetailRow label={t('devices.fields.lastCheckIn')}>
+          <LastCheckIn device={device} />
+        </DetailRow>
+        <DetailRow label={t('devices.fields.enrolledBy')}>
+          <EmployeeLink id={device.enrolledBy} name={device.enrolledByName} />
+        </DetailRow>
+        <DetailRow label={t('devices.fields.enrolledAt')}>
+          {formatDateTime(device.enrolledAt)}
+        </DetailRow>
+        {device.releasedAt && (
+          <DetailRow label={t('devices.fields.releasedAt')}>
+            {formatDateTime(device.releasedAt)}
+          </DetailRow>
+        )}
+      </DetailList>
+    </Panel>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { RowLink } from '../../components/display/RowList';
+import { Imei, TruncatedText } from '../../components/display/values';
+import { DeviceStatusTag, LastCheckIn, formatModelName } from './deviceDisplay';
+
+export function useDeviceColumns() {
+  const { t } = useTranslation();
+
+  return [
+    {
+      header: t('devices.fields.model'),
+      width: '23%',
+      renderCell: (device) => (
+        <RowLink to={`/devices/${device.id}`}>
+          <TruncatedText>{formatModelName(device)}</TruncatedText>
+        </RowLink>
+      ),
+    },
+    {
+      header: t('devices.fields.imei'),
+      width: '18%',
+      renderCell: ({ imei }) => <Imei value={imei} />,
+    },
+    {
+      header: t('devices.fields.contract'),
+      width: '15%',
+      renderCell: ({ customerRef }) => <TruncatedText>{customerRef}</TruncatedText>,
+    },
+    {
+      header: t('devices.fields.store'),
+      width: '17%',
+      renderCell: ({ storeName }) => <TruncatedText>{storeName}</TruncatedText>,
+    },
+    {
+      header: t('devices.fields.lastCheckIn'),
+      width: '14%',
+      isSecondary: true,
+      renderCell: (device) => <LastCheckIn device={device} />,
+    },
+    {
+      header: t('common.status'),
+      width: '13%',
+      renderCell: ({ status }) => <DeviceStatusTag status={status} />,
+    },
+  ];
+}

@@ -1,0 +1,33 @@
+import { createOutline } from 'ionicons/icons';
+import { useTranslation } from 'react-i18next';
+import { FormDialog } from '../../components/dialogs/FormDialog';
+import { AssignmentFields } from '../employees/AssignmentFields';
+import { fetchRoleId } from '../roles/roleQueries';
+import { updateEmployee } from './updateEmployee';
+
+export function AssignmentDialog({ employee, onClose }) {
+  const { t } = useTranslation();
+
+  async function saveAssignment({ roleName, storeIds }) {
+    return updateEmployee(employee, { roleId: await fetchRoleId(roleName), storeIds });
+  }
+
+  return (
+    <FormDialog
+      isWide
+      icon={createOutline}
+      title={t('employee.assignment.title')}
+      description={t('employee.assignment.description', { name: employee.name })}
+      submitLabel={t('common.save')}
+      successMessage={t('common.saved')}
+      defaultValues={{ roleName: employee.roleName, storeIds: employee.stores.map(({ id }) => id) }}
+      fieldErrors={{
+        last_administrator: { field: 'roleName', message: 'errors.last_administrator.message' },
+      }}
+      onSubmit={saveAssignment}
+      onClose={onClose}
+    >
+      <AssignmentFields />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { DetailList, DetailRow } from '../../components/display/DetailList';
+import { Panel } from '../../components/display/Panel';
+import { useFormatters } from '../../localization/useFormatters';
+import { StoreNames } from '../stores/StoreNames';
+
+export function EmployeeDetailsPanel({ employee }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+
+  return (
+    <Panel
+      title={t('common.details')}
+      action={<Link to={`/audit-log?userId=${employee.id}`}>{t('employee.activity')}</Link>}
+    >
+      <DetailList>
+        {employee.email && <DetailRow label={t('common.email')}>{employee.email}</DetailRow>}
+        <DetailRow label={t('roles.role')}>{t(`roles.names.${employee.roleName}`)}</DetailRow>
+        <DetailRow label={t('stores.title')}>
+          <StoreNames stores={employee.stores} maxNameCount={5} />
+        </DetailRow>
+        <DetailRow label={t('employee.createdAt')}>{formatDate(employee.createdAt)}</DetailRow>
+      </DetailList>
+    </Panel>
+  );
+}

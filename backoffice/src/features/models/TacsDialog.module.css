@@ -1,0 +1,26 @@
+.scrollArea {
+  display: grid;
+  gap: 12px;
+  max-height: 50dvh;
+  overflow-y: auto;
+}
+
+.tacs {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
+  gap: 8px;
+
+  li {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    padding-left: 12px;
+    border-radius: var(--radius-control);
+    background: var(--recessed);
+    font-weight: 600;
+  }
+
+  button {
+    outline-offset: -2px;
+  }
+}

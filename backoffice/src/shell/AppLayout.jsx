@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { Outlet, ScrollRestoration } from 'react-router';
+import styles from './AppLayout.module.css';
+import { NavigationDrawer } from './NavigationDrawer';
+import { Brand, Sidebar } from './Sidebar';
+import { StaleDataNotice } from './StaleDataNotice';
+
+export function AppLayout() {
+  const { t } = useTranslation();
+
+  return (
+    <div className={styles.layout}>
+      <a className={styles.skipLink} href="#content">
+        {t('shell.skipToContent')}
+      </a>
+      <aside className={styles.sidebar}>
+        <Sidebar />
+      </aside>
+      <header className={styles.topBar}>
+        <NavigationDrawer />
+        <Brand />
+      </header>
+      <main id="content" className={styles.content} tabIndex={-1}>
+        <StaleDataNotice />
+        <Outlet />
+      </main>
+      <ScrollRestoration />
+    </div>
+  );
+}
