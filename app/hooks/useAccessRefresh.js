@@ -7,6 +7,9 @@ import { useIsForeground } from './useAppState';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
 
+// A timer can fire slightly early, when the check has not expired yet.
+const TIMER_MARGIN_MS = 250;
+
 /** Keeps Access current: on launch, on foreground, on reconnection and when a check expires. */
 export function useAccessRefresh() {
   const dispatch = useDispatch();
@@ -21,7 +24,7 @@ export function useAccessRefresh() {
   }, [dispatch, isForeground, isOnline]);
 
   useEffect(() => {
-    const delayMs = deadline - Date.now();
+    const delayMs = deadline + TIMER_MARGIN_MS - Date.now();
     if (!isForeground || delayMs <= 0) return undefined;
     const timer = setTimeout(() => dispatch(refreshAccess()), delayMs);
     return () => clearTimeout(timer);

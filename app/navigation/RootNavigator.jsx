@@ -5,36 +5,38 @@ import { useMemo } from 'react';
 import { SignedInTasks } from '../components/app/SignedInTasks';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
+import { useSignOutReason } from '../hooks/useSignOutReason';
 import { useTheme } from '../hooks/useTheme';
 import { useVerification } from '../hooks/useVerification';
-import { WelcomeScreen } from '../screens/WelcomeScreen';
+import {
+  DELETION_FILED_ROUTE,
+  PRIVACY_ROUTES,
+  PROFILE_ROUTES,
+  SIGNED_OUT_ROUTES,
+  VERIFICATION_ROUTE,
+} from './accountRoutes';
 import { createLinking } from './createLinking';
 import { ENROLLMENT_ROUTES } from './enrollmentRoutes';
 import { HomeTabs } from './HomeTabs';
 import { INVENTORY_ROUTES } from './inventoryRoutes';
-import { VerificationStep } from './VerificationStep';
 
 const Stack = createNativeStackNavigator();
 
-const SIGNED_OUT_ROUTES = [{ name: 'Welcome', component: WelcomeScreen }];
-
 const WORK_ROUTES = [
   { name: 'Home', component: HomeTabs },
-  ...INVENTORY_ROUTES,
   ...ENROLLMENT_ROUTES,
+  ...PROFILE_ROUTES,
 ];
 
-const VERIFICATION_ROUTE = {
-  name: 'Verification',
-  component: VerificationStep,
-  options: { gestureEnabled: false, animation: 'fade_from_bottom' },
-};
-
-/** The access stage decides which routes exist; a route that stops existing leaves the stack. */
+/**
+ * The access stage decides which routes exist. A route leaves the stack when it stops existing or
+ * its `navigationKey` changes, so a device of the previous store closes with that store.
+ */
 export function RootNavigator() {
   const { apiUrl } = useServices();
-  const { user } = useSession();
+  const { user, store } = useSession();
   const { hasTabs, isVerificationRequired } = useVerification();
+  const signOutReason = useSignOutReason();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
@@ -42,9 +44,18 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} onReady={SplashScreen.hide}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {signOutReason === 'deleted' && renderRoute(DELETION_FILED_ROUTE)}
         {!user && SIGNED_OUT_ROUTES.map(renderRoute)}
         {hasTabs && WORK_ROUTES.map(renderRoute)}
+        {hasTabs && (
+          <Stack.Group navigationKey={store.id}>{INVENTORY_ROUTES.map(renderRoute)}</Stack.Group>
+        )}
         {isVerificationRequired && renderRoute(VERIFICATION_ROUTE)}
+        {user && (
+          <Stack.Group navigationKey={hasTabs ? 'overTabs' : 'overVerification'}>
+            {PRIVACY_ROUTES.map(renderRoute)}
+          </Stack.Group>
+        )}
       </Stack.Navigator>
       {user && <SignedInTasks key={user.id} />}
     </NavigationContainer>

@@ -28,13 +28,6 @@ export function restoreSession() {
   };
 }
 
-export function startSession({ token, ...access }) {
-  return async (dispatch, getState, { credentialStore }) => {
-    await credentialStore.saveToken(token);
-    dispatch(accessReceived(access));
-  };
-}
-
 export function endSession(signOutReason) {
   return async (dispatch, getState, { credentialStore }) => {
     dispatch(signedOut(signOutReason));

@@ -33,3 +33,11 @@ export function setForeground(page, isForeground) {
     isForeground ? 'visible' : 'hidden',
   );
 }
+
+/** Delays requests that match `url`, to show a loading state, until the returned function is called. */
+export async function holdRequests(page, url) {
+  let releaseRequests;
+  const release = new Promise((resolve) => (releaseRequests = resolve));
+  await page.route(url, (route) => release.then(() => route.fallback()));
+  return releaseRequests;
+}

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { SAMPLE_FRAMES } from '@tenlo/dev/testing/sampleJpeg.js';
 import { act } from '@testing-library/react-native';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeFileStorage } from './fakeFileStorage';
-
-const FRAME = Buffer.from([0xff, 0xd8, 0xff, 0xd9]).toString('base64');
 
 function createFakeStorage() {
   const items = new Map();
@@ -64,7 +63,7 @@ export function createFakeServices({ proxy, store }) {
     haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     images: {
       compressPhoto: jest.fn(async ({ uri }) => ({ uri, bytes: 400_000 })),
-      encodeFrame: jest.fn(async () => FRAME),
+      encodeFrame: jest.fn(async () => SAMPLE_FRAMES[0]),
     },
     keyValueStorage: createFakeStorage(),
     location: {
@@ -82,6 +81,7 @@ export function createFakeServices({ proxy, store }) {
       getCredential: jest.fn(),
     },
     secureStore: createFakeStorage(),
+    timer: { waitMs: jest.fn(async () => {}) },
     system: { openBrowser: jest.fn(), openAppSettings: jest.fn(), openLocationSettings: jest.fn() },
   };
 }

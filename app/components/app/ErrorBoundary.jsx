@@ -1,7 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, EmptyView, Screen } from '../common';
 
 /** Replaces a tree that threw while rendering. Restarting mounts it again from its first screen. */
@@ -26,7 +25,7 @@ function RenderErrorView({ onRestart }) {
   const { t } = useTranslation();
   return (
     <Screen
-      contentStyle={styles.content}
+      centered
       footer={<Button icon="refresh" label={t('common.crash.restart')} onPress={onRestart} />}
     >
       <EmptyView
@@ -38,7 +37,3 @@ function RenderErrorView({ onRestart }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
-});

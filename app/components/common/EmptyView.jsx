@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacingScale } from '../../constants/tokens';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useToneStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -7,13 +8,14 @@ import { Text } from './Text';
 /** An empty, error or outcome state, usually inside a Panel. `children` are its actions. */
 export function EmptyView({ icon, tone = 'brand', title, message, style, children }) {
   const toneStyles = useToneStyles();
+  const isCompact = useIsShortWindow();
 
   return (
-    <View style={[styles.view, style]}>
+    <View style={[styles.view, isCompact && styles.compactView, style]}>
       <View style={styles.emblem}>
         <View style={[styles.outerCircle, toneStyles[tone]]} />
-        <View style={[styles.innerCircle, toneStyles[tone]]}>
-          <Icon name={icon} size={44} color={tone} />
+        <View style={[styles.innerCircle, isCompact && styles.compactCircle, toneStyles[tone]]}>
+          <Icon name={icon} size={isCompact ? 28 : 44} color={tone} />
         </View>
       </View>
       <Text role="heading" variant="heading" centered>
@@ -36,5 +38,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
+  compactView: { padding: spacingScale.lg },
+  compactCircle: { width: 56, height: 56 },
   actions: { gap: spacingScale.sm, marginTop: spacingScale.sm },
 });

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useRetryCountdown } from '../../hooks/useCountdown';
 import { describeError } from '../../localization/describeError';
+import { formatCountdown } from '../../utils/formatCountdown';
 import { isConnectionError } from '../../utils/isConnectionError';
 import { joinSentences } from '../../utils/joinSentences';
 import { Notice } from './Notice';
@@ -10,6 +12,7 @@ const CONNECTION_APPEARANCE = { tone: 'warning', icon: 'cloud-offline' };
 /** Shows and announces the text of `error.reason`. Renders nothing without an `error`. */
 export function ErrorNotice({ error, onRetry, ...props }) {
   const { t } = useTranslation();
+  const retrySeconds = useRetryCountdown(error?.details);
   if (!error) return null;
 
   const { title, message } = describeError(error, t);
@@ -18,7 +21,9 @@ export function ErrorNotice({ error, onRetry, ...props }) {
       tone="danger"
       {...(isConnectionError(error) && CONNECTION_APPEARANCE)}
       title={title}
-      message={message}
+      message={
+        retrySeconds > 0 ? t('common.retryIn', { time: formatCountdown(retrySeconds) }) : message
+      }
       announcement={joinSentences(title, message)}
       action={onRetry && <TextButton label={t('common.retry')} onPress={onRetry} />}
       {...props}

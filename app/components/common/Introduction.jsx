@@ -1,22 +1,20 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-// On a shorter window the tile would push the content that matters out of view.
-const MIN_WINDOW_HEIGHT_FOR_TILE = 640;
-
 /** Opens a step or a sheet: a tile, a title and a sentence. */
 export function Introduction({ icon, tone = 'brand', title, titleVariant = 'title', message }) {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.introduction}>
-      {icon && height >= MIN_WINDOW_HEIGHT_FOR_TILE && (
+      {icon && !isShortWindow && (
         <View style={styles.tile}>
           <IconTile large icon={icon} tone={tone} />
         </View>
       )}
-      <Text role="heading" variant={titleVariant}>
+      <Text role="heading" variant={isShortWindow ? 'heading' : titleVariant}>
         {title}
       </Text>
       {message ? <Text>{message}</Text> : null}

@@ -19,6 +19,7 @@ export function Screen({
   footer,
   background,
   scrollable = true,
+  centered,
   contentStyle,
   children,
   ...scrollViewProps
@@ -40,7 +41,7 @@ export function Screen({
           bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
-          contentContainerStyle={[styles.content, contentStyle]}
+          contentContainerStyle={[styles.content, centered && styles.centered, contentStyle]}
           {...scrollViewProps}
         >
           {children}
@@ -70,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: spacingScale.lg,
     paddingTop: spacingScale.xs,
   },
+  centered: { justifyContent: 'center' },
   footer: {
     gap: spacingScale.sm,
     paddingHorizontal: spacingScale.lg,

@@ -6,6 +6,7 @@ export { DetailRow } from './DetailRow';
 export { Divider } from './Divider';
 export { EmptyView } from './EmptyView';
 export { ErrorNotice } from './ErrorNotice';
+export { ErrorView } from './ErrorView';
 export { FilterChip } from './FilterChip';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

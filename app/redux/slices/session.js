@@ -1,15 +1,15 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { ACCESS_STAGES } from '@tenlo/domain/access';
-import { hasExpired } from '@tenlo/domain/durations';
+import { ACCESS_STAGES, getSessionStage } from '@tenlo/domain/access';
+import { SECOND_MS, getExpiry } from '@tenlo/domain/durations';
 
-export const sessionPersistence = { version: 1, whitelist: ['access', 'store', 'lastStores'] };
+export const sessionPersistence = { version: 1, whitelist: ['access', 'store', 'clockOffsetMs'] };
 
 const initialState = {
   access: null,
   /** The store that this sign-in validated last, `{ id, name }`. It outlives its StoreSession. */
   store: null,
-  /** Maps a user id to `{ storeId, validatedAt }`. It outlives the sign-in. */
-  lastStores: {},
+  /** The server's clock minus the phone's, which can be hours off. */
+  clockOffsetMs: 0,
   isVerificationDeferred: false,
   /** `expired`, `disabled`, `revoked` or `deleted`; null when the user chose to sign out. */
   signOutReason: null,
@@ -21,22 +21,28 @@ function lowerStage({ access }, stage) {
   }
 }
 
-function applyStoreSession(state, storeSession) {
-  const { storeId, storeName, validatedAt } = storeSession;
-  state.store = { id: storeId, name: storeName };
-  state.lastStores[state.access.user.id] = { storeId, validatedAt };
+function applyStoreSession(state, { storeId, storeName }) {
+  if (state.store?.id !== storeId || state.store.name !== storeName) {
+    state.store = { id: storeId, name: storeName };
+  }
+}
+
+/** Gives `reducer` the phone's time as `meta.now`, so that it stays a pure function. */
+function createTimedReducer(reducer) {
+  return { reducer, prepare: (payload) => ({ payload, meta: { now: Date.now() } }) };
 }
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    accessReceived(state, { payload: access }) {
+    accessReceived: createTimedReducer((state, { payload: access, meta }) => {
       state.access = access;
+      state.clockOffsetMs = Date.parse(access.serverTime) - meta.now;
       state.isVerificationDeferred = false;
       state.signOutReason = null;
       if (access.storeSession) applyStoreSession(state, access.storeSession);
-    },
+    }),
     storeValidated(state, { payload: storeSession }) {
       state.access.storeSession = storeSession;
       state.access.accessStage = 'ready';
@@ -47,25 +53,25 @@ export const sessionSlice = createSlice({
       lowerStage(state, stage);
       state.isVerificationDeferred = false;
     },
-    expiryChecked(state, { payload: now }) {
-      const { faceCheckExpiresAt, storeSession } = state.access ?? {};
-      if (hasExpired(storeSession?.expiresAt, now)) lowerStage(state, 'store_selection');
-      if (hasExpired(faceCheckExpiresAt, now)) lowerStage(state, 'face_check');
-    },
+    expiryChecked: createTimedReducer((state, { meta }) => {
+      if (!state.access) return;
+      lowerStage(state, getSessionStage(state.access, meta.now + state.clockOffsetMs));
+    }),
+    faceLockoutStarted: createTimedReducer((state, { payload: retryAfter, meta }) => {
+      const lockedUntil = getExpiry(meta.now + state.clockOffsetMs, retryAfter * SECOND_MS);
+      state.access.faceLockedUntil = lockedUntil.toISOString();
+    }),
     verificationDeferred(state) {
       state.isVerificationDeferred = true;
     },
-    signedOut: ({ lastStores }, { payload: signOutReason }) => ({
-      ...initialState,
-      lastStores,
-      signOutReason,
-    }),
+    signedOut: (state, { payload: signOutReason }) => ({ ...initialState, signOutReason }),
   },
 });
 
 export const {
   accessReceived,
   expiryChecked,
+  faceLockoutStarted,
   signedOut,
   stageRequired,
   storeValidated,
@@ -89,11 +95,18 @@ export const selectIsVerificationDeferred = (state) => state.session.isVerificat
 
 export const selectSignOutReason = (state) => state.session.signOutReason;
 
-export const selectLastStore = ({ session }) => session.lastStores[session.access?.user.id];
+function convertToPhoneTime({ clockOffsetMs }, serverTime) {
+  return serverTime ? Date.parse(serverTime) - clockOffsetMs : 0;
+}
 
-/** The time in epoch milliseconds at which the current stage ends, or 0 if it has no deadline. */
-export function selectAccessDeadline({ session: { access } }) {
-  if (access?.accessStage === 'store_selection') return Date.parse(access.faceCheckExpiresAt);
-  if (access?.accessStage !== 'ready') return 0;
-  return Math.min(Date.parse(access.faceCheckExpiresAt), Date.parse(access.storeSession.expiresAt));
+/** When the current stage expires, in epoch milliseconds on the phone's clock, or 0. */
+export function selectAccessDeadline({ session }) {
+  const { accessStage, faceCheckExpiresAt, storeSession } = session.access ?? {};
+  const faceCheckDeadline = convertToPhoneTime(session, faceCheckExpiresAt);
+  if (accessStage !== 'ready') return faceCheckDeadline;
+  return Math.min(faceCheckDeadline, convertToPhoneTime(session, storeSession.expiresAt));
+}
+
+export function selectFaceLockoutDeadline({ session }) {
+  return convertToPhoneTime(session, session.access?.faceLockedUntil);
 }

@@ -1,7 +1,12 @@
 export function createAuthService(http) {
   return {
     redeemInvitation: (code) => http.post('/invitations/redeem', { code }),
-    requestEmailCode: (body) => http.post('/auth/otp/request', body),
+    requestEmailCode: ({ email, registration, locale }) =>
+      http.post('/auth/otp/request', {
+        email,
+        invitationCode: registration?.invitationCode,
+        locale,
+      }),
     verifyEmailCode: (body) => http.post('/auth/otp/verify', body),
     getPasskeyOptions: (body) => http.post('/auth/passkey/options', body),
     verifyPasskey: (body) => http.post('/auth/passkey', body),

@@ -10,6 +10,7 @@ import { createNetworkService } from './network';
 import { passkeys } from './passkeys';
 import { secureStore } from './secureStore';
 import { system } from './system';
+import { timer } from './timer';
 
 /** Everything that App needs from the phone. */
 export function createPlatformServices(apiUrl) {
@@ -27,5 +28,6 @@ export function createPlatformServices(apiUrl) {
     passkeys,
     secureStore,
     system,
+    timer,
   };
 }

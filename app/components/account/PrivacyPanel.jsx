@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrivacyPolicy } from '../../hooks/usePrivacyPolicy';
+import { useSession } from '../../hooks/useSession';
+import { useSignOut } from '../../hooks/useSignOut';
+import { ConfirmationSheet, ListRow, Panel } from '../common';
+
+/** The actions that work at every access stage. `children` are rows to list before them. */
+export function PrivacyPanel({ children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const { revocation } = useSignOut();
+  const openPrivacyPolicy = usePrivacyPolicy();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestRevocation() {
+    revocation.reset();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <Panel dividers="tile">
+        {children}
+        <ListRow
+          icon="document-text-outline"
+          title={t('account.privacyPolicy')}
+          onPress={openPrivacyPolicy}
+        />
+        {user.faceConsent && (
+          <ListRow
+            icon="scan-outline"
+            title={t('account.revoke.action')}
+            onPress={requestRevocation}
+          />
+        )}
+        <ListRow
+          icon="trash-outline"
+          tone="danger"
+          title={t('account.requestDeletion')}
+          onPress={() => navigation.navigate('Deletion')}
+        />
+      </Panel>
+      <ConfirmationSheet
+        visible={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        icon="scan-outline"
+        tone="danger"
+        title={t('account.revoke.title')}
+        message={t('account.revoke.message')}
+        confirmLabel={t('account.revoke.confirm')}
+        onConfirm={revocation.submit}
+        loading={revocation.isPending}
+        error={revocation.error}
+      />
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { radii, sizes } from '../../constants/tokens';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { Text } from '../common';
+
+/** One cell per character, under a single invisible input, so that paste and autofill work. */
+export function CodeField({ label, length, value, invalid, ...props }) {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function renderCell(_, index) {
+    const cellStyle = [
+      styles.cell,
+      index === length / 2 && styles.groupStart,
+      isFocused && index === value.length && styles.active,
+      invalid && styles.invalid,
+    ];
+    return (
+      <View key={index} style={cellStyle}>
+        <Text variant="heading" maxFontSizeMultiplier={1.2}>
+          {value[index]}
+        </Text>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      <View aria-hidden style={styles.cells}>
+        {Array.from({ length }, renderCell)}
+      </View>
+      <TextInput
+        aria-label={label}
+        value={value}
+        caretHidden
+        autoCorrect={false}
+        keyboardAppearance={scheme}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { marginBottom: 6 },
+  cells: { flexDirection: 'row', gap: 5 },
+  cell: {
+    flex: 1,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  groupStart: { marginLeft: 10 },
+  active: { borderWidth: 2, borderColor: colors.primary },
+  invalid: { borderColor: colors.tones.danger.foreground },
+  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+}));

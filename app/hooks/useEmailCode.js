@@ -1,0 +1,65 @@
+import { EMAIL_CODE_LENGTH } from '@tenlo/domain/access';
+import { SECOND_MS } from '@tenlo/domain/durations';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { signInWithEmailCode } from '../redux/signInThunks';
+import { showToast } from '../utils/showToast';
+import { useCountdown, useRetryCountdown } from './useCountdown';
+import { useServices } from './useServices';
+import { useSubmit } from './useSubmit';
+
+const RESEND_DELAY_MS = 30 * SECOND_MS;
+
+const isCodeRejection = (error) => ['code_invalid', 'code_expired'].includes(error?.reason);
+
+/** Submits the code as soon as it is complete, and clears it if the server rejects it. */
+export function useEmailCode({ email, registration }) {
+  const dispatch = useDispatch();
+  const { t, i18n } = useTranslation();
+  const { authService, haptics } = useServices();
+  const [code, setCode] = useState('');
+  const [sentAt, setSentAt] = useState(Date.now);
+
+  const verification = useSubmit({
+    mutationFn: (digits) => dispatch(signInWithEmailCode({ email, code: digits, ...registration })),
+    onMutate: () => resend.reset(),
+    onError(error) {
+      haptics.playError();
+      if (isCodeRejection(error)) setCode('');
+    },
+  });
+
+  const resend = useSubmit({
+    mutationFn: () => authService.requestEmailCode({ email, registration, locale: i18n.language }),
+    onMutate: () => verification.reset(),
+    onSuccess() {
+      setCode('');
+      setSentAt(Date.now());
+      showToast({ title: t('auth.code.resent') });
+    },
+  });
+
+  function changeCode(text) {
+    const digits = text.replace(/\D/g, '').slice(0, EMAIL_CODE_LENGTH);
+    setCode(digits);
+    if (digits !== code && digits.length === EMAIL_CODE_LENGTH) verification.submit(digits);
+  }
+
+  const lastError = verification.error ?? resend.error;
+  const rateLimitSeconds = useRetryCountdown(lastError?.details);
+  const resendSeconds = useCountdown(sentAt + RESEND_DELAY_MS);
+
+  return {
+    code,
+    changeCode,
+    error: lastError,
+    isCodeRejected: isCodeRejection(lastError) && code === '',
+    canVerify: code.length === EMAIL_CODE_LENGTH && rateLimitSeconds === 0,
+    verifyCode: () => verification.submit(code),
+    isVerifying: verification.isPending,
+    resendCode: resend.submit,
+    isResending: resend.isPending,
+    resendSeconds: Math.max(resendSeconds, rateLimitSeconds),
+  };
+}

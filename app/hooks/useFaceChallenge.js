@@ -1,0 +1,47 @@
+import { CHALLENGE_STEPS } from '@tenlo/domain/face';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useIsScreenVisible } from './useIsScreenVisible';
+import { useServices } from './useServices';
+
+// Long enough to read or hear a prompt and take the pose.
+const STEP_DURATION_MS = 2500;
+
+/**
+ * Once the camera is ready, prompts each step and captures its frame. Leaving the screen or the app
+ * discards the frames, and the challenge starts again with the camera.
+ */
+export function useFaceChallenge({ onFrames, onError }) {
+  const { haptics, images, timer } = useServices();
+  const cameraRef = useRef(null);
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const [stepIndex, setStepIndex] = useState(0);
+
+  if (!useIsScreenVisible() && isCameraReady) setIsCameraReady(false);
+
+  const runChallenge = useEffectEvent(async (signal) => {
+    const frames = [];
+    try {
+      while (frames.length < CHALLENGE_STEPS.length) {
+        setStepIndex(frames.length);
+        await timer.waitMs(STEP_DURATION_MS);
+        if (signal.aborted) return;
+        const picture = await cameraRef.current.takePicture();
+        haptics.playTap();
+        frames.push(await images.encodeFrame(picture));
+        if (signal.aborted) return;
+      }
+      onFrames(frames);
+    } catch (error) {
+      if (!signal.aborted) onError(error);
+    }
+  });
+
+  useEffect(() => {
+    if (!isCameraReady) return undefined;
+    const controller = new AbortController();
+    runChallenge(controller.signal);
+    return () => controller.abort();
+  }, [isCameraReady]);
+
+  return { cameraRef, stepIndex, startCapture: () => setIsCameraReady(true) };
+}

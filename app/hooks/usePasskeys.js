@@ -1,0 +1,47 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../utils/showToast';
+import { useServices } from './useServices';
+import { useSubmit } from './useSubmit';
+
+export function usePasskeys() {
+  const { t } = useTranslation();
+  const { accountService, passkeys } = useServices();
+  const [passkeyIdToRemove, setPasskeyIdToRemove] = useState(null);
+  const passkeysQuery = useQuery({ queryKey: ['passkeys'], queryFn: accountService.listPasskeys });
+
+  const addition = useSubmit({
+    async mutationFn() {
+      const { challengeId, options } = await accountService.getPasskeyOptions();
+      const credential = await passkeys.createCredential(options);
+      await accountService.addPasskey({ challengeId, credential });
+      await passkeysQuery.refetch();
+      showToast({ title: t('account.passkeys.added') });
+    },
+  });
+
+  const removal = useSubmit({
+    async mutationFn() {
+      await accountService.removePasskey(passkeyIdToRemove);
+      await passkeysQuery.refetch();
+      setPasskeyIdToRemove(null);
+      showToast({ title: t('account.passkeys.removed') });
+    },
+  });
+
+  function requestRemoval(passkeyId) {
+    removal.reset();
+    setPasskeyIdToRemove(passkeyId);
+  }
+
+  return {
+    arePasskeysSupported: passkeys.isSupported(),
+    passkeysQuery,
+    addition,
+    removal,
+    isRemovalRequested: passkeyIdToRemove !== null,
+    requestRemoval,
+    cancelRemoval: () => setPasskeyIdToRemove(null),
+  };
+}

@@ -1,0 +1,75 @@
+import { CODE_LENGTH } from '@tenlo/domain/codes';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { CodeField } from '../components/auth/CodeField';
+import { InvitationPanel, InvitationSkeleton } from '../components/auth/InvitationPanel';
+import { Button, ErrorNotice, Introduction, Screen, TopBar } from '../components/common';
+import { useInvitation } from '../hooks/useInvitation';
+
+// Both have letters and digits, and neither suggests words.
+const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
+
+/** A second link that arrives while the screen is open starts the form again with its code. */
+export function InvitationScreen({ navigation, route }) {
+  const linkCode = route.params?.code;
+  return <InvitationForm key={linkCode} navigation={navigation} linkCode={linkCode} />;
+}
+
+function InvitationForm({ navigation, linkCode }) {
+  const { t } = useTranslation();
+  const { code, changeCode, invitation, error, isChecking, checkAgain } = useInvitation(linkCode);
+  const isComplete = code.length === CODE_LENGTH;
+
+  useEffect(() => {
+    if (isComplete) Keyboard.dismiss();
+  }, [isComplete]);
+
+  function openAccountCreation() {
+    navigation.navigate('AccountCreation', { invitationCode: code, email: invitation.email });
+  }
+
+  const footer = error ? (
+    <>
+      <Button label={t('common.retry')} onPress={checkAgain} />
+      {error.reason === 'invitation_used' && (
+        <Button
+          variant="plain"
+          label={t('auth.welcome.signIn.title')}
+          onPress={() => navigation.replace('SignIn')}
+        />
+      )}
+    </>
+  ) : (
+    <Button
+      label={t('auth.invitation.createAccount')}
+      disabled={!invitation}
+      onPress={openAccountCreation}
+    />
+  );
+
+  return (
+    <Screen header={<TopBar onBack={navigation.goBack} />} footer={footer}>
+      <Introduction
+        icon="mail-open-outline"
+        title={t('auth.invitation.title')}
+        message={t('auth.invitation.message')}
+      />
+      <CodeField
+        label={t('auth.invitation.codeLabel')}
+        length={CODE_LENGTH}
+        value={code}
+        onChangeText={changeCode}
+        invalid={error?.reason === 'invitation_not_found'}
+        autoFocus={!linkCode}
+        autoCapitalize="characters"
+        autoComplete="off"
+        keyboardType={KEYBOARD_TYPE}
+        enterKeyHint="done"
+      />
+      {isChecking && <InvitationSkeleton />}
+      {invitation && <InvitationPanel invitation={invitation} />}
+      <ErrorNotice error={error} />
+    </Screen>
+  );
+}

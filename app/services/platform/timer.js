@@ -1,0 +1,3 @@
+export const timer = {
+  waitMs: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
+};
