@@ -1,0 +1,148 @@
+import { issueCommand } from '@tenlo/dev/testing/deviceFactories.js';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { expectText, pressButton, pressControl } from '../support/interactions';
+import {
+  LIST_ROUTE,
+  createDevice,
+  createDevices,
+  expectNoDeviceRow,
+  findDeviceRow,
+  openInventory,
+} from '../support/inventoryFactories';
+import { createSignedInPhone, renderApp } from '../support/renderApp';
+
+const getList = () => screen.UNSAFE_getAllByProps({ testID: 'device-list' })[0];
+
+async function openTwoPageInventory() {
+  const phone = await createSignedInPhone();
+  const devices = createDevices(phone, 60);
+  await renderApp(phone);
+  await findDeviceRow(devices[0]);
+  return phone;
+}
+
+async function renderRowWithLock(lockFields) {
+  const phone = await createSignedInPhone();
+  const device = createDevice(phone);
+  await issueCommand(phone.employee, device, 'lock');
+  Object.assign(device.commands[0], lockFields);
+  await renderApp(phone);
+  return findDeviceRow(device);
+}
+
+test('shows a skeleton until the first page arrives', async () => {
+  const phone = await createSignedInPhone();
+  phone.proxy.holdResponses(LIST_ROUTE);
+
+  await renderApp(phone);
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('counts the devices of each status in its chip', async () => {
+  await openInventory([{}, {}, { status: 'locked' }]);
+
+  const labels = screen.getAllByRole('radio').map(({ props }) => props.accessibilityLabel);
+
+  expect(labels).toEqual([
+    'All, 3',
+    'Active, 2',
+    'Locked, 1',
+    'Enrolling, 0',
+    'Released, 0',
+    'Rejected, 0',
+  ]);
+});
+
+test('lists only the devices of the selected chip', async () => {
+  const {
+    devices: [active, locked],
+  } = await openInventory([{}, { status: 'locked' }]);
+
+  await pressControl('radio', 'Locked, 1');
+
+  await expectNoDeviceRow(active);
+  expect(await findDeviceRow(locked)).toBeOnTheScreen();
+});
+
+test('says when no device has the selected status', async () => {
+  await openInventory([{}]);
+
+  await pressControl('radio', 'Locked, 0');
+
+  await expectText('No locked devices');
+});
+
+test('leads from an empty store to the Enroll tab', async () => {
+  await renderApp(await createSignedInPhone());
+  await expectText('No devices yet');
+
+  await pressButton('Enroll');
+
+  expect(await screen.findByRole('tab', { name: 'Enroll', selected: true })).toBeOnTheScreen();
+});
+
+test('recovers with Retry from an error without a cache', async () => {
+  const phone = await createSignedInPhone();
+  const device = createDevice(phone);
+  const restoreRequests = phone.proxy.dropRequests(LIST_ROUTE);
+  await renderApp(phone);
+  await expectText('No connection');
+  restoreRequests();
+
+  await pressButton('Retry');
+
+  expect(await findDeviceRow(device)).toBeOnTheScreen();
+});
+
+test('shows a new device after a pull to refresh', async () => {
+  const phone = await openInventory([{}]);
+  const newDevice = createDevice(phone);
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  expect(await findDeviceRow(newDevice)).toBeOnTheScreen();
+});
+
+test('appends the next page at the end of the list', async () => {
+  await openTwoPageInventory();
+
+  fireEvent(getList(), 'endReached');
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(60));
+});
+
+test('retries a page that failed to load', async () => {
+  const { proxy } = await openTwoPageInventory();
+  const restoreRequests = proxy.dropRequests(LIST_ROUTE);
+  fireEvent(getList(), 'endReached');
+  await expectText('No connection');
+  restoreRequests();
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(getList().props.data).toHaveLength(60));
+});
+
+test('marks a row whose phone is not connected', async () => {
+  const { devices } = await openInventory([{ connectedAt: null }]);
+
+  expect(await findDeviceRow(devices[0])).toHaveAccessibleName(/Not connected/);
+});
+
+test.each([
+  ['pending', /Lock is on its way/],
+  ['failed', /Lock failed/],
+  ['expired', /Lock did not arrive/],
+])('marks a row whose last lock is %s', async (state, expectedMarker) => {
+  const row = await renderRowWithLock({ state });
+
+  expect(row).toHaveTextContent(expectedMarker);
+});
+
+test('does not mark a row whose last lock was cancelled', async () => {
+  const row = await renderRowWithLock({ state: 'failed', error: 'cancelled' });
+
+  expect(row).not.toHaveTextContent(/Lock/);
+});
