@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { recordAuditEvent } from '@tenlo/server/src/audit/auditService.js';
-import { createAccount } from '@tenlo/server/src/auth/signInService.js';
+import { createAccount, issueToken } from '@tenlo/server/src/auth/signInService.js';
 import { deleteFaceTemplate, insertFaceTemplate } from '@tenlo/server/src/face/faceQueries.js';
 import { encryptBytes } from '@tenlo/server/src/security/encryption.js';
 import { writeConsent } from '@tenlo/server/src/users/consentService.js';
@@ -18,6 +18,8 @@ const ACCOUNT_CHANGES = {
     await deleteFaceTemplate(transaction, user);
     const event = { action: 'face.reset', targetId: user.userId, at };
     await recordAuditEvent(transaction, administrator, event);
+    // An approval is pending only once the employee has signed in again.
+    await issueToken(transaction, { ...user, id: user.userId }, randomUUID(), at);
   },
 
   async disabled(transaction, { user, administrator, at }) {

@@ -47,7 +47,7 @@ export async function seedInvitation(transaction, company, { administrator, invi
     expiresAt: getExpiry(at, LIFETIMES_MS.invitation),
   });
   const invitation = await findInvitationByCode(transaction, codeHash);
-  if (isDelivered) await markInvitationDelivered(transaction, company.id, invitation.id, at);
+  if (isDelivered) await markInvitationDelivered(transaction, company.id, codeHash, at);
   const event = { action: 'invitation.created', targetId: invitation.id, at };
   await recordAuditEvent(transaction, administrator, event);
   return invitation;

@@ -115,7 +115,7 @@ section > h2 + .hint {
   gap: 12px 32px;
 
   .grow {
-    flex-basis: 260px;
+    flex-basis: 200px;
   }
 
   label {

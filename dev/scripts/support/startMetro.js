@@ -8,7 +8,6 @@ export async function startMetro(script, { port, metroPort, previewUrl, isLan })
   const env = {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
-    EXPO_NO_TYPESCRIPT_SETUP: '1',
     EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
     ...process.env,
     EXPO_PUBLIC_DEV_API_PORT: port,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
 import { after, test } from 'node:test';
+import { DEVICE_CONDITIONS } from '@tenlo/domain/backOffice';
 import { getPhotoPath } from '@tenlo/domain/devices';
 import sharp from 'sharp';
 import { DEMO_LOGINS } from '../../demo/demoEmployees.js';
@@ -9,6 +10,7 @@ import { seedDemoData } from '../../demo/seedDemoData.js';
 import { seedMemoryState } from '../../demo/seedMemoryState.js';
 import { startMemoryServer } from '../../memory/startMemoryServer.js';
 import { createAccount } from '../../testing/accountFactories.js';
+import { openBackOffice } from '../../testing/backOfficeFactories.js';
 import { startTestServer } from '../../testing/startTestServer.js';
 import { signInWithDemoLogin } from './signInWithDemoLogin.js';
 
@@ -16,6 +18,7 @@ const server = await startTestServer();
 after(() => server.close());
 await seedDemoData(server);
 const supervisor = await signInWithDemoLogin(server, 'supervisor');
+const administrator = await openBackOffice(server, 'admin@norte.test');
 const [newestDevice] = generateDevices(0, new Date());
 
 async function countRows(source, { context } = server) {
@@ -44,6 +47,23 @@ test('Mercado Juárez is the only store without devices', async () => {
   );
 
   assert.deepEqual(stores, [{ name: 'Mercado Juárez' }]);
+});
+
+for (const condition of DEVICE_CONDITIONS) {
+  test(`the back office lists a device with the condition ${condition}`, async () => {
+    const { body } = await administrator.get(`/devices?condition=${condition}&limit=1`);
+
+    assert.equal(body.devices.length, 1);
+  });
+}
+
+test("the back office's overview has account and catalogue work waiting", async () => {
+  const { body } = await administrator.get('/overview?timeZone=UTC');
+
+  assert.equal(body.faceApprovalCount, 1);
+  assert.equal(body.openDeletionRequestCount, 1);
+  assert.equal(body.undeliveredInvitationCount, 1);
+  assert.equal(body.refusedTacCount, 3);
 });
 
 test('every command has an audit event with its issuer and time', async () => {
