@@ -6,6 +6,7 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
+  testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   resolver: 'react-native-worklets/jest/resolver.js',
   // The Node build of axios, because Jest has no XMLHttpRequest.

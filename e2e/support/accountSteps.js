@@ -52,3 +52,8 @@ export function buildFix({ lat, lng }, distanceM = 0) {
   const metersPerDegree = 111_320;
   return { lat: lat + distanceM / metersPerDegree, lng, accuracyM: 20, mocked: false };
 }
+
+export async function revokeFaceConsent(page) {
+  await pressButton(page, 'Revoke face consent');
+  await pressButton(page, 'Revoke and sign out');
+}

@@ -10,8 +10,12 @@ const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 export const test = baseTest.extend({
   baseURL: PREVIEW_ORIGIN,
 
-  /** Aborts any request that leaves loopback, and fails the test for it. */
-  context: async ({ context }, provide) => {
+  /**
+   * Aborts any request that leaves loopback, and fails the test for it. `server` comes first so
+   * that it closes last, when the browser holds no connection to it.
+   */
+  context: async ({ server, context }, provide) => {
+    await servePreview(context, server.url);
     const externalUrls = [];
     await context.route(
       ({ hostname }) => !LOOPBACK_HOSTS.includes(hostname),
@@ -31,10 +35,9 @@ export const test = baseTest.extend({
     await server.close();
   },
 
-  page: async ({ page, context, server }, provide) => {
+  page: async ({ page }, provide) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack));
-    await servePreview(context, server.url);
     await provide(page);
     expect(pageErrors, 'uncaught errors').toEqual([]);
   },

@@ -23,7 +23,10 @@ export const baseConfig = {
   expect: { timeout: 20_000 },
   use: {
     actionTimeout: 30_000,
-    launchOptions: { executablePath: findChromium() },
+    // Software compositing costs far less than an emulated GPU on a machine that has none.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    // Chromium asks before a page that came from no address reaches the test's server on loopback.
+    permissions: ['local-network-access'],
     locale: 'en-US',
     timezoneId: 'America/Mexico_City',
     screenshot: 'only-on-failure',
