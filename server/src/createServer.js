@@ -7,6 +7,7 @@ import { RequestLogController } from './http/RequestLogController.js';
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
 import { closeConnectionsOnShutdown } from './http/gracefulShutdown.js';
 import { registerJsonBodyParser } from './http/jsonBodyParser.js';
+import { registerOpenApiRoute } from './http/openApiRoutes.js';
 import { compileValidator } from './http/validation.js';
 import { scheduleMaintenance } from './maintenance/maintenanceService.js';
 import { registerAppApi } from './registerAppApi.js';
@@ -39,6 +40,7 @@ export function createServer(context) {
   registerJsonBodyParser(server);
   closeConnectionsOnShutdown(server);
 
+  registerOpenApiRoute(server);
   server.register(registerAppApi, { context });
   server.register(registerBackOffice, { context });
   server.register(registerAgentRoutes, { context });

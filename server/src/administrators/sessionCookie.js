@@ -1,25 +1,26 @@
 import cookie from '@fastify/cookie';
 import { ApiError } from '@tenlo/domain/errors';
 
-const COOKIE_NAME = 'tenlo_session';
+export const SESSION_COOKIE_NAME = 'tenlo_session';
 
 export function registerCookieSupport(scope) {
   return scope.register(cookie);
 }
 
 export function readSessionCookie(request) {
-  const token = request.cookies[COOKIE_NAME];
-  if (!token) throw new ApiError('unauthenticated', `The request has no ${COOKIE_NAME} cookie`);
+  const token = request.cookies[SESSION_COOKIE_NAME];
+  if (!token)
+    throw new ApiError('unauthenticated', `The request has no ${SESSION_COOKIE_NAME} cookie`);
   return token;
 }
 
 /** The cookie has no expiry date, so it also ends when the browser closes. */
 export function setSessionCookie(reply, config, token) {
-  return reply.setCookie(COOKIE_NAME, token, getCookieOptions(config));
+  return reply.setCookie(SESSION_COOKIE_NAME, token, getCookieOptions(config));
 }
 
 export function clearSessionCookie(reply, config) {
-  return reply.clearCookie(COOKIE_NAME, getCookieOptions(config));
+  return reply.clearCookie(SESSION_COOKIE_NAME, getCookieOptions(config));
 }
 
 function getCookieOptions({ publicUrl }) {

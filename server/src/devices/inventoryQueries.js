@@ -1,31 +1,3 @@
-import { parseSearchQuery } from '@tenlo/domain/search';
-import { buildContainsPattern } from '../database/likePatterns.js';
-import { buildDevice, buildDeviceSelect } from './deviceQueries.js';
-
-// Not prepared: planning with the parameter values removes the filters that are null.
-const SELECT_STORE_PAGE = `
-  SELECT * FROM devices
-  WHERE company_id = $2 AND store_id = $3
-    AND ($4::text IS NULL OR (
-      get_device_status(status, enrollment_expires_at, $1) = $4
-      -- Implied by the line above, but usable with the index on status.
-      AND (status = $4 OR (status = 'enrolling' AND $4 = 'rejected'))))
-    AND ($5::text IS NULL OR search_text LIKE $5 OR (search_text LIKE $6 AND imei LIKE $6))
-    AND ($7::timestamptz IS NULL OR (enrolled_at, id) < ($7, $8::uuid))
-  ORDER BY enrolled_at DESC, id DESC
-  LIMIT $9`;
-
-export async function selectStoreDevices(executor, companyId, filter, now) {
-  const { storeId, status, q, cursor = [null, null], limit } = filter;
-  const { text, imeiDigits } = parseSearchQuery(q);
-  const patterns = [buildContainsPattern(text), buildContainsPattern(imeiDigits)];
-  const rows = await executor.queryRows(
-    `${buildDeviceSelect(`(${SELECT_STORE_PAGE})`)} ORDER BY d.enrolled_at DESC, d.id DESC`,
-    [now, companyId, storeId, status, ...patterns, ...cursor, limit + 1],
-  );
-  return rows.map(buildDevice);
-}
-
 export function countStoreDevices(executor, companyId, storeId, now) {
   return executor.queryRows(
     `SELECT get_device_status(status, enrollment_expires_at, $3) AS status, count(*) AS device_count

@@ -1,7 +1,8 @@
 import { assertStoreAccess } from '@tenlo/domain/access';
 import { DEVICE_STATUSES } from '@tenlo/domain/devices';
 import { buildPage } from '../http/pagination.js';
-import { countStoreDevices, selectStoreDevices } from './inventoryQueries.js';
+import { getDeviceSortKey, selectDevices } from './deviceListQueries.js';
+import { countStoreDevices } from './inventoryQueries.js';
 
 export async function listStoreDevices({ database, clock }, actor, filter) {
   const { storeId = actor.storeSession.storeId } = filter;
@@ -9,16 +10,13 @@ export async function listStoreDevices({ database, clock }, actor, filter) {
 
   const now = clock.now();
   const [rows, countRows] = await Promise.all([
-    selectStoreDevices(database, actor.companyId, { ...filter, storeId }, now),
+    selectDevices(database, actor.companyId, { ...filter, storeId }, now),
     countStoreDevices(database, actor.companyId, storeId, now),
   ]);
 
   const statusCounts = Object.fromEntries(DEVICE_STATUSES.map((status) => [status, 0]));
   for (const { status, deviceCount } of countRows) statusCounts[status] = deviceCount;
 
-  const { items, nextCursor } = buildPage(rows, filter.limit, ({ enrolledAt, id }) => [
-    enrolledAt,
-    id,
-  ]);
+  const { items, nextCursor } = buildPage(rows, filter.limit, getDeviceSortKey);
   return { devices: items, statusCounts, nextCursor };
 }

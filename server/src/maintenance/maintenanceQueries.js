@@ -1,4 +1,11 @@
-const EXPIRING_TABLES = ['app_tokens', 'email_codes', 'passkey_challenges', 'rate_limit_events'];
+const EXPIRING_TABLES = [
+  'app_tokens',
+  'back_office_sessions',
+  'email_codes',
+  'passkey_challenges',
+  'rate_limit_events',
+  'setup_links',
+];
 
 export async function deleteExpiredRows(executor, now) {
   for (const table of EXPIRING_TABLES) {
