@@ -1,4 +1,4 @@
-import { buildBackOffice } from './support/backOfficeBuild.js';
+import { watchBackOffice } from './support/backOfficeBuild.js';
 import { printInstructions } from './support/instructions.js';
 import { readAppNetworkOptions } from './support/networkOptions.js';
 import { runScript } from './support/runScript.js';
@@ -9,7 +9,6 @@ runScript(async (script) => {
   const options = await readAppNetworkOptions();
   const server = await startDemoServer(options);
   script.addCleanup(server.close);
-  buildBackOffice(script, { watch: true });
-  await startMetro(script, options);
+  await Promise.all([watchBackOffice(script), startMetro(script, options)]);
   printInstructions({ ...options, serverUrl: server.url, hasDatabase: true });
 });

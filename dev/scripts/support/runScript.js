@@ -22,17 +22,19 @@ export async function runScript(startServices) {
       process.exit(exitCode);
     },
 
-    /** Runs a package's executable in `workspace`. Resolves to its exit code, 0 after a signal. */
+    /** Runs a package's executable in `workspace`. Resolves to its exit code, null after a signal. */
     async runExecutable(packageName, args, { workspace, ...options }) {
       const cwd = path.join(REPOSITORY_DIRECTORY, workspace);
       const command = [resolveExecutable(packageName, cwd), ...args];
       const child = spawn(process.execPath, command, { cwd, stdio: 'inherit', ...options });
       const exit = once(child, 'exit');
-      // Also covers an uncaught exception, which skips the cleanups.
-      process.on('exit', () => child.kill());
-      script.addCleanup(() => child.kill() && exit);
+      const killChild = () => child.kill() && exit;
+      script.addCleanup(killChild);
+      // An uncaught exception skips the cleanups.
+      process.on('exit', killChild);
       const [exitCode] = await exit;
-      return exitCode ?? 0;
+      process.off('exit', killChild);
+      return exitCode;
     },
   };
 
