@@ -13,13 +13,16 @@ const RESEND_DELAY_MS = 30 * SECOND_MS;
 
 const isCodeRejection = (error) => ['code_invalid', 'code_expired'].includes(error?.reason);
 
+// A disabled account, an address in use or a closed invitation: no other code can succeed.
+const FINAL_STATUSES = [403, 409, 410];
+
 /** Submits the code as soon as it is complete, and clears it if the server rejects it. */
 export function useEmailCode({ email, registration }) {
   const dispatch = useDispatch();
   const { t, i18n } = useTranslation();
   const { authService, haptics } = useServices();
   const [code, setCode] = useState('');
-  const [sentAt, setSentAt] = useState(Date.now);
+  const [sentAt, setSentAt] = useState(() => Date.now());
 
   const verification = useSubmit({
     mutationFn: (digits) => dispatch(signInWithEmailCode({ email, code: digits, ...registration })),
@@ -54,6 +57,7 @@ export function useEmailCode({ email, registration }) {
     code,
     changeCode,
     error: lastError,
+    isErrorFinal: FINAL_STATUSES.includes(lastError?.status),
     isCodeRejected: isCodeRejection(lastError) && code === '',
     canVerify: code.length === EMAIL_CODE_LENGTH && rateLimitSeconds === 0,
     verifyCode: () => verification.submit(code),

@@ -5,6 +5,7 @@ import { CodeField } from '../components/auth/CodeField';
 import {
   Button,
   ErrorNotice,
+  ErrorView,
   Introduction,
   Screen,
   Text,
@@ -18,6 +19,15 @@ export function EmailCodeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const form = useEmailCode(route.params);
   const canResend = form.resendSeconds === 0;
+
+  if (form.isErrorFinal) {
+    const footer = <Button label={t('auth.code.backToStart')} onPress={navigation.popToTop} />;
+    return (
+      <Screen centered footer={footer}>
+        <ErrorView error={form.error} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen

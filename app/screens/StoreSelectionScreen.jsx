@@ -30,6 +30,8 @@ export function StoreSelectionScreen({ onClose }) {
     return <StoresUnavailable header={header} query={storesQuery} />;
   }
 
+  const actionLabel =
+    validation.error?.reason === 'location_timeout' ? t('common.retry') : t('stores.validate');
   const footer = (
     <>
       {!needsSettings && (
@@ -37,7 +39,7 @@ export function StoreSelectionScreen({ onClose }) {
       )}
       <Button
         icon="location-outline"
-        label={validation.isPending ? t('stores.locating') : t('stores.validate')}
+        label={validation.isPending ? t('stores.locating') : actionLabel}
         disabled={!selectedStore}
         loading={validation.isPending}
         onPress={validation.submit}

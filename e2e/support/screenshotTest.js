@@ -27,9 +27,11 @@ export const test = appTest.extend({
     const groupDirectory = path.join(SCREENSHOT_DIRECTORY, path.basename(file, '.spec.js'));
 
     async function applyVariant({ viewport, insets, colorScheme, languageTag }) {
+      // Chromium drops the change event of a media query that a render reads before the next frame.
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize(viewport);
-      await page.emulateMedia({ colorScheme });
       await setSystemLanguage(page, languageTag);
       await waitForStableLayout(page);
     }

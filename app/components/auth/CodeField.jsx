@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { radii, sizes } from '../../constants/tokens';
+import { sizes } from '../../constants/tokens';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Text } from '../common';
 
@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.tile,
+    borderRadius: 10,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,

@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.md,
   },
   label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });
