@@ -10,7 +10,7 @@ import { createI18n } from './localization/createI18n';
 import { PreferencesProvider } from './preferences/PreferencesProvider';
 import { routes } from './routes';
 
-const router = createBrowserRouter(routes, { basename: import.meta.env.BASE_URL });
+const router = createBrowserRouter(routes, { basename: '/admin' });
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>

@@ -5,6 +5,11 @@
 .multiColumnList {
   composes: list;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, max(350px, 50%)), 1fr));
+
+  /* Completes the line above a last row that has one item. */
+  .row {
+    box-shadow: 0 1px var(--hairline);
+  }
 }
 
 .row {

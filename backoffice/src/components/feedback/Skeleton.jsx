@@ -16,3 +16,13 @@ export function SkeletonRows({ rowCount = 6 }) {
     </div>
   );
 }
+
+export function SkeletonCard() {
+  return (
+    <div className={styles.card}>
+      <span />
+      <span />
+      <span />
+    </div>
+  );
+}

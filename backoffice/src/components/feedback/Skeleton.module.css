@@ -1,5 +1,23 @@
 .pulse {
   animation: pulse 900ms ease-in-out infinite alternate;
+
+  span {
+    min-height: 14px;
+    border-radius: 7px;
+    background: var(--recessed);
+  }
+}
+
+.card {
+  composes: pulse;
+  display: grid;
+  grid-template: auto 30px auto / 60%;
+  gap: 9px;
+  padding: 20px;
+
+  span:nth-child(2) {
+    width: 60%;
+  }
 }
 
 .row {
@@ -12,12 +30,6 @@
 
   & + & {
     border-top: 1px solid var(--hairline);
-  }
-
-  span {
-    height: 14px;
-    border-radius: var(--radius-pill);
-    background: var(--recessed);
   }
 
   &:nth-child(even) span:not(:last-child) {

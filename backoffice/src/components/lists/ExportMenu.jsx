@@ -9,11 +9,17 @@ import { Summary } from '../display/Summary';
 const DELIMITERS = ['comma', 'semicolon'];
 
 /** Links to the CSV export at `path`, so the browser streams it to disk. */
-export function ExportMenu({ path, query }) {
+export function ExportMenu({ path, query, disabled }) {
   const { t } = useTranslation();
 
   return (
-    <Menu trigger={<Button icon={downloadOutline}>{t('csv.export')}</Button>}>
+    <Menu
+      trigger={
+        <Button icon={downloadOutline} disabled={disabled}>
+          {t('csv.export')}
+        </Button>
+      }
+    >
       {DELIMITERS.map((delimiter) => (
         <MenuLink key={delimiter} href={buildApiUrl(path, { ...query, delimiter })} download>
           <Summary

@@ -3,12 +3,12 @@ import { VisuallyHidden } from 'radix-ui';
 import styles from './Table.module.css';
 
 /**
- * A column is `{ header, renderCell, width, variant, isSecondary }`. `variant` is `number`, `center`
- * or `actions`. A secondary column is hidden when the table is narrow.
+ * A column is `{ header, renderCell, width, variant, hideBelow }`. `variant` is `number`, `center`
+ * or `actions`. `hideBelow` is the table width that the column needs: `medium` or `large`.
  */
 export function Table({ label, columns, rows, getRowKey = (row) => row.id, isStale }) {
-  const classNames = columns.map(({ variant, isSecondary }) =>
-    clsx(styles[variant], isSecondary && styles.secondary),
+  const classNames = columns.map(({ variant, hideBelow }) =>
+    clsx(styles[variant], styles[hideBelow]),
   );
 
   return (

@@ -11,7 +11,7 @@
 
 .table {
   width: 100%;
-  min-width: 600px;
+  min-width: 480px;
   border-spacing: 0;
 
   th,
@@ -73,7 +73,13 @@
 }
 
 @container (width < 860px) {
-  .secondary {
+  .large {
+    display: none;
+  }
+}
+
+@container (width < 700px) {
+  .medium {
     display: none;
   }
 }

@@ -1,9 +1,13 @@
 import { AUDIT_ACTIONS } from '@tenlo/domain/auditActions';
+import { parseImei } from '@tenlo/domain/imei';
+import { barcodeOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { usePagedList } from '../../api/queries';
+import { Panel } from '../../components/display/Panel';
 import { Summary } from '../../components/display/Summary';
 import { Imei, Timestamp, WrappedText } from '../../components/display/values';
+import { EmptyView } from '../../components/feedback/EmptyView';
 import { Page } from '../../components/layout/Page';
 import { ExportMenu } from '../../components/lists/ExportMenu';
 import {
@@ -23,8 +27,14 @@ import { PersonFilter } from './PersonFilter';
 export function AuditLogPage() {
   const { t } = useTranslation();
   const filters = useUrlFilters(['imei', 'userId', 'action', 'from', 'to']);
-  const apiFilters = { ...filters.values, ...convertDayRange(filters.values) };
-  const query = usePagedList('/audit-events', { listName: 'auditEvents', query: apiFilters });
+  const { imei } = parseImei(filters.values.imei);
+  const hasInvalidImei = filters.values.imei.trim() !== '' && !imei;
+  const apiFilters = { ...filters.values, ...convertDayRange(filters.values), imei };
+  const query = usePagedList('/audit-events', {
+    listName: 'auditEvents',
+    query: apiFilters,
+    enabled: !hasInvalidImei,
+  });
 
   const columns = [
     {
@@ -65,10 +75,22 @@ export function AuditLogPage() {
     <Page
       title={t('audit.title')}
       description={t('audit.description')}
-      actions={<ExportMenu path="/audit-events/export" query={apiFilters} />}
+      actions={
+        <ExportMenu disabled={hasInvalidImei} path="/audit-events/export" query={apiFilters} />
+      }
     >
       <AuditFilters filters={filters} />
-      <PagedTable label={t('audit.title')} query={query} filters={filters} columns={columns} />
+      {hasInvalidImei ? (
+        <Panel>
+          <EmptyView
+            icon={barcodeOutline}
+            title={t('audit.incompleteImei.title')}
+            message={t('audit.incompleteImei.message')}
+          />
+        </Panel>
+      ) : (
+        <PagedTable label={t('audit.title')} query={query} filters={filters} columns={columns} />
+      )}
     </Page>
   );
 }

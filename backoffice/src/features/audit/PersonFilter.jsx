@@ -51,7 +51,7 @@ function PersonSearch({ onSelect }) {
     return rows.map(({ id, name, email }) => (
       <Popover.Close key={id} className={styles.option} onClick={() => onSelect(id)}>
         <Summary
-          title={<TruncatedText>{name ?? t('common.deletedAccount')}</TruncatedText>}
+          title={<TruncatedText>{name}</TruncatedText>}
           detail={<TruncatedText>{email}</TruncatedText>}
         />
       </Popover.Close>

@@ -43,7 +43,7 @@ export function DeletionRequestsPage() {
     },
     {
       header: t('roles.role'),
-      isSecondary: true,
+      hideBelow: 'large',
       renderCell: ({ roleName }) => t(`roles.names.${roleName}`),
     },
     {

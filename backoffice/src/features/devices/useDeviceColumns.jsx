@@ -19,6 +19,7 @@ export function useDeviceColumns() {
     {
       header: t('devices.fields.imei'),
       width: '18%',
+      hideBelow: 'medium',
       renderCell: ({ imei }) => <Imei value={imei} />,
     },
     {
@@ -34,7 +35,7 @@ export function useDeviceColumns() {
     {
       header: t('devices.fields.lastCheckIn'),
       width: '14%',
-      isSecondary: true,
+      hideBelow: 'large',
       renderCell: (device) => <LastCheckIn device={device} />,
     },
     {

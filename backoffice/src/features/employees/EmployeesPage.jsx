@@ -36,7 +36,7 @@ export function EmployeesPage() {
     {
       header: t('stores.title'),
       width: '17%',
-      isSecondary: true,
+      hideBelow: 'large',
       renderCell: ({ stores }) => <StoreNames stores={stores} />,
     },
     {
@@ -103,14 +103,12 @@ function EmployeeFilters({ filters }) {
 }
 
 function EmployeeSummary({ employee: { id, name, email } }) {
-  const { t } = useTranslation();
-
   return (
     <Summary
       leading={<Avatar name={name} />}
       title={
         <RowLink to={`/employees/${id}`}>
-          <TruncatedText>{name ?? t('common.deletedAccount')}</TruncatedText>
+          <TruncatedText>{name}</TruncatedText>
         </RowLink>
       }
       detail={<TruncatedText>{email}</TruncatedText>}

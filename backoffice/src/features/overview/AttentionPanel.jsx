@@ -51,11 +51,11 @@ export function getAttentionItems(overview) {
   );
 }
 
-export function AttentionPanel({ items }) {
+export function AttentionPanel({ items, className }) {
   const { t } = useTranslation();
 
   return (
-    <Panel title={t('overview.attention.title')}>
+    <Panel className={className} title={t('overview.attention.title')}>
       {items.length === 0 && (
         <EmptyView
           icon={checkmarkDoneOutline}

@@ -1,10 +1,11 @@
+import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Form, Link } from 'react-router';
 import { useResource } from '../../api/queries';
 import { SearchInput } from '../../components/controls/inputs';
 import { Panel } from '../../components/display/Panel';
 import { QueryErrorView } from '../../components/feedback/QueryView';
-import { SkeletonRows } from '../../components/feedback/Skeleton';
+import { SkeletonCard, SkeletonRows } from '../../components/feedback/Skeleton';
 import { Page } from '../../components/layout/Page';
 import { Table } from '../../components/lists/Table';
 import { useDialog } from '../../hooks/useDialog';
@@ -18,8 +19,8 @@ import { EnrollmentChart } from './EnrollmentChart';
 import styles from './OverviewPage.module.css';
 import { SetupChecklist } from './SetupChecklist';
 
-// A longer list beside the chart would stretch it, so it gets a row of its own.
-const MAX_SIDE_ITEM_COUNT = 5;
+// A longer attention list would stretch the chart, so it continues beside the table.
+const MAX_SHORT_LIST_LENGTH = 5;
 
 export function OverviewPage() {
   const { t } = useTranslation();
@@ -63,18 +64,24 @@ function OverviewContent({ overview, openDialog }) {
         onInvite={() => openDialog(InvitationDialog)}
       />
       <CountCards overview={overview} />
-      <div className={attentionItems.length > MAX_SIDE_ITEM_COUNT ? styles.stack : styles.split}>
+      <div
+        className={clsx(
+          styles.panels,
+          attentionItems.length > MAX_SHORT_LIST_LENGTH && styles.longList,
+        )}
+      >
         <EnrollmentChart enrollments={overview.enrollments} />
-        <AttentionPanel items={attentionItems} />
+        <AttentionPanel className={styles.attention} items={attentionItems} />
+        {overview.recentDevices.length > 0 && (
+          <Panel
+            className={styles.recent}
+            title={t('overview.recent')}
+            action={<Link to="/devices">{t('overview.allDevices')}</Link>}
+          >
+            <Table label={t('overview.recent')} columns={columns} rows={overview.recentDevices} />
+          </Panel>
+        )}
       </div>
-      {overview.recentDevices.length > 0 && (
-        <Panel
-          title={t('overview.recent')}
-          action={<Link to="/devices">{t('overview.allDevices')}</Link>}
-        >
-          <Table label={t('overview.recent')} columns={columns} rows={overview.recentDevices} />
-        </Panel>
-      )}
     </>
   );
 }
@@ -85,11 +92,11 @@ function OverviewSkeleton() {
       <div className={styles.cards}>
         {Array.from({ length: 4 }, (_, index) => (
           <Panel key={index}>
-            <SkeletonRows rowCount={2} />
+            <SkeletonCard />
           </Panel>
         ))}
       </div>
-      <div className={styles.split}>
+      <div className={styles.panels}>
         <Panel>
           <SkeletonRows rowCount={4} />
         </Panel>

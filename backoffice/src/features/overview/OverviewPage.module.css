@@ -1,6 +1,5 @@
 .cards,
-.split,
-.stack {
+.panels {
   display: grid;
   gap: 16px;
 }
@@ -14,8 +13,16 @@
     grid-template-columns: repeat(4, minmax(0, 1fr));
   }
 
-  .split {
-    grid-template-columns: minmax(0, 1fr) max(390px, 36%);
+  .panels {
+    grid-template-columns: minmax(0, 1fr) max(360px, 36%);
+  }
+
+  .panels:not(.longList) .recent {
+    grid-column: span 2;
+  }
+
+  .longList .attention {
+    grid-row: span 2;
   }
 }
 

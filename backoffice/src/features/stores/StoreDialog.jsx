@@ -68,10 +68,15 @@ export function StoreDialog({ store, onClose }) {
 
 function CoordinatesField() {
   const { t } = useTranslation();
-  const coordinates = parseCoordinates(useWatch({ name: 'coordinates' }));
-  const hint = coordinates.error
+  // i18next would read a value named `lng` as the language.
+  const {
+    error,
+    lat: latitude,
+    lng: longitude,
+  } = parseCoordinates(useWatch({ name: 'coordinates' }));
+  const hint = error
     ? t('stores.form.coordinatesHint')
-    : t('stores.form.parsedCoordinates', coordinates);
+    : t('stores.form.parsedCoordinates', { latitude, longitude });
 
   return (
     <TextField
