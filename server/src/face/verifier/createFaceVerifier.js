@@ -1,33 +1,29 @@
-import { ApiError } from '@tenlo/domain/errors';
-
-import { createWorkerPool } from './createWorkerPool.js';
-import { decideEnrollment, decideVerification } from './decisionRules.js';
-import { assertValidFrames } from './frameValidation.js';
+import { createFrameAnalyzer } from './createFrameAnalyzer.js';
+import { decideLiveness, decideVerification } from './decisionRules.js';
 import { decodeTemplate, encodeTemplate } from './template.js';
 
-export function createFaceVerifier({ workerCount = 1, maxQueueLength = 16 } = {}) {
-  const workerUrl = new URL('./faceWorker.js', import.meta.url);
-  const pool = createWorkerPool({ workerUrl, workerCount, maxQueueLength });
-
-  async function measureFrames(frames, signal) {
-    await assertValidFrames(frames);
-    const { measurements, undecodableIndex } = await pool.run(frames, { signal });
-    if (!measurements)
-      throw new ApiError('invalid_image', `frames[${undecodableIndex}] cannot be decoded`);
-    return measurements;
-  }
+/**
+ * The production `faceVerifier`. `options` are `workerCount` and `maxQueueLength`. `frames` holds
+ * one JPEG per challenge step, each already accepted by `assertJpeg`. Without a verdict, `enroll`
+ * and `verify` throw `invalid_image` or `service_unavailable`.
+ */
+export function createFaceVerifier(options) {
+  const analyzer = createFrameAnalyzer(options);
 
   return {
     async enroll(frames, { signal } = {}) {
-      const measurements = await measureFrames(frames, signal);
-      const verdict = decideEnrollment(measurements);
+      const measurements = await analyzer.measure(frames, { isEnrollment: true, signal });
+      const verdict = decideLiveness(measurements);
       if (verdict.result !== 'pass') return verdict;
-      return { ...verdict, template: encodeTemplate(measurements[0].face.embedding) };
+      return { ...verdict, template: encodeTemplate(measurements.look.identityEmbedding) };
     },
+
     async verify(frames, template, { signal } = {}) {
       const enrolledEmbedding = decodeTemplate(template);
-      return decideVerification(await measureFrames(frames, signal), enrolledEmbedding);
+      const measurements = await analyzer.measure(frames, { signal });
+      return decideVerification(measurements, enrolledEmbedding);
     },
-    close: pool.close,
+
+    close: analyzer.close,
   };
 }

@@ -3,6 +3,6 @@ import { measureFrames } from './inference/measureFrames.js';
 
 const models = await loadModels();
 
-export default function runTask(frames) {
-  return measureFrames(models, frames);
+export default function runTask({ frames, isEnrollment }) {
+  return measureFrames(models, frames, { isEnrollment });
 }

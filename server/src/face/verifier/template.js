@@ -1,7 +1,7 @@
 import { ApiError } from '@tenlo/domain/errors';
 
 /** Change it with the weights, the alignment or the encoding: old templates then mean nothing. */
-const MODEL_VERSION = 'dlib-resnet-1';
+const MODEL_VERSION = 'resnet-mobilenet-1';
 
 export function encodeTemplate(embedding) {
   return { modelVersion: MODEL_VERSION, data: Buffer.from(Float32Array.from(embedding).buffer) };

@@ -1,5 +1,4 @@
 import * as tf from '@tensorflow/tfjs';
-
 import { LANDMARK } from './faceShape.js';
 import { getCentroid, getDistance2d, getLineAngle, getMean } from './geometry.js';
 import { MAX_CHANNEL_VALUE, cropRegion, toFrameLandmarks } from './image.js';
@@ -28,11 +27,12 @@ function getEyeRegion(landmarks, { corners, isMirrored }) {
   return { center: getCentroid([left, right]), size, angle: getLineAngle(left, right), isMirrored };
 }
 
-function predictEyeContour(model, image, region) {
-  const coordinates = tf.tidy(() =>
-    model.execute(cropRegion(image, region, INPUT_SIZE).div(MAX_CHANNEL_VALUE)).dataSync(),
-  );
-  return toFrameLandmarks(coordinates, region, INPUT_SIZE);
+function predictEyeContours(model, image, regions) {
+  const outputs = tf.tidy(() => {
+    const crops = tf.concat(regions.map((region) => cropRegion(image, region, INPUT_SIZE)));
+    return tf.unstack(model.execute(crops.div(MAX_CHANNEL_VALUE))).map((row) => row.dataSync());
+  });
+  return regions.map((region, index) => toFrameLandmarks(outputs[index], region, INPUT_SIZE));
 }
 
 function getEyeAspectRatio(contour) {
@@ -42,7 +42,6 @@ function getEyeAspectRatio(contour) {
 
 /** Returns height over width of each eye: about 0.3 when open, and 0.1 when closed. */
 export function measureEyeOpenness(model, image, landmarks) {
-  return EYES.map((eye) =>
-    getEyeAspectRatio(predictEyeContour(model, image, getEyeRegion(landmarks, eye))),
-  );
+  const regions = EYES.map((eye) => getEyeRegion(landmarks, eye));
+  return predictEyeContours(model, image, regions).map(getEyeAspectRatio);
 }

@@ -1,7 +1,6 @@
 import * as tf from '@tensorflow/tfjs';
-
 import { getLineAngle, toFramePoint } from './geometry.js';
-import { MAX_CHANNEL_VALUE, cropRegion } from './image.js';
+import { MAX_CHANNEL_VALUE, cropRegion, getImageRegion } from './image.js';
 
 const INPUT_SIZE = 256;
 const MAX_FACE_COUNT = 4;
@@ -52,10 +51,7 @@ function getCorners({ center: { x, y }, size }) {
 
 /** Returns one region per face in `image`, the largest first. */
 export function detectFaces(model, image) {
-  const { width, height } = image;
-  const center = { x: width / 2, y: height / 2 };
-  const inputRegion = { center, size: Math.max(width, height), angle: 0 };
-
+  const inputRegion = getImageRegion(image);
   return tf.tidy(() => {
     const { confidences, boxes } = predictBoxes(model, image, inputRegion);
     const regions = boxes.map((box, index) => decodeBox(box, ANCHORS[index], inputRegion));

@@ -1,5 +1,4 @@
 import * as tf from '@tensorflow/tfjs';
-
 import { getFaceRegion } from './faceShape.js';
 import { getDistance2d, scaleRegion } from './geometry.js';
 import { MAX_CHANNEL_VALUE, cropRegion, toFrameLandmarks } from './image.js';

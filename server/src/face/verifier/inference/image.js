@@ -1,22 +1,18 @@
 import * as tf from '@tensorflow/tfjs';
-import sharp from 'sharp';
-
 import { toFramePoint } from './geometry.js';
 
-const MAX_EDGE_PIXELS = 640;
 const CHANNEL_COUNT = 3;
 const COORDINATES_PER_LANDMARK = 3;
 export const MAX_CHANNEL_VALUE = 255;
 
-/** Decodes a JPEG to an upright RGB image. The caller disposes of `pixels`. */
-export async function decodeImage(jpeg) {
-  const { data, info } = await sharp(jpeg, { autoOrient: true })
-    .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height } = info;
+/** Copies a decoded frame into a tensor. The caller disposes of `pixels`. */
+export function createImage({ data, width, height }) {
   return { width, height, pixels: tf.tensor4d(data, [1, height, width, CHANNEL_COUNT], 'float32') };
+}
+
+/** The square that contains the whole image. */
+export function getImageRegion({ width, height }) {
+  return { center: { x: width / 2, y: height / 2 }, size: Math.max(width, height), angle: 0 };
 }
 
 /** Samples `region` into a square tensor of `cropSize` pixels. Outside the image it is black. */

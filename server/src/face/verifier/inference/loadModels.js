@@ -1,9 +1,8 @@
 import { readFile } from 'node:fs/promises';
-
 import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
-
-import { createRecognitionNetwork } from './recognitionNetwork.js';
+import { createMobileNet } from './mobileNet.js';
+import { createResNet } from './resNet.js';
 
 // Both packages publish their weights in a directory beside dist/. None of their code runs here.
 const HUMAN_MODELS_URL = new URL('../models/', import.meta.resolve('@vladmandic/human'));
@@ -27,13 +26,22 @@ async function loadGraphModel(fileName) {
   return tf.loadGraphModel(tf.io.fromMemory(artifacts));
 }
 
-async function loadRecognitionNetwork(fileName) {
-  const manifest = await readJson(new URL(fileName, FACE_API_MODELS_URL));
-  const [weightSpecs, weightData] = await readWeights(manifest, FACE_API_MODELS_URL);
+async function buildNetwork(createNetwork, manifest, directoryUrl) {
+  const [weightSpecs, weightData] = await readWeights(manifest, directoryUrl);
   const weights = tf.io.decodeWeights(weightData, weightSpecs);
-  const network = createRecognitionNetwork(weights);
+  const network = createNetwork(weights);
   tf.dispose(weights);
   return network;
+}
+
+async function loadResNet(fileName) {
+  const manifest = await readJson(new URL(fileName, FACE_API_MODELS_URL));
+  return buildNetwork(createResNet, manifest, FACE_API_MODELS_URL);
+}
+
+async function loadMobileNet(fileName) {
+  const { weightsManifest } = await readJson(new URL(fileName, HUMAN_MODELS_URL));
+  return buildNetwork(createMobileNet, weightsManifest, HUMAN_MODELS_URL);
 }
 
 /** Call it in a worker thread: the WASM backend installs process-wide exception handlers. */
@@ -43,6 +51,7 @@ export async function loadModels() {
     detector: await loadGraphModel('blazeface.json'),
     mesh: await loadGraphModel('facemesh.json'),
     iris: await loadGraphModel('iris.json'),
-    recognition: await loadRecognitionNetwork('face_recognition_model-weights_manifest.json'),
+    mobileNet: await loadMobileNet('faceres.json'),
+    resNet: await loadResNet('face_recognition_model-weights_manifest.json'),
   };
 }

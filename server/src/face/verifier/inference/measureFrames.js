@@ -1,39 +1,71 @@
-import * as tf from '@tensorflow/tfjs';
 import { CHALLENGE_STEPS } from '@tenlo/domain/face';
-
+import { averageEmbeddings, buildIdentityEmbedding } from '../embeddings.js';
+import { measureBrightness } from './brightness.js';
 import { measureEyeOpenness } from './eyeOpenness.js';
 import { detectFaces } from './faceDetector.js';
-import { computeEmbedding } from './faceEmbedding.js';
+import { computeMobileNetEmbedding, computeResNetEmbedding } from './faceEmbedding.js';
 import { findLandmarks } from './faceMesh.js';
 import { getFaceRegion, getWidthRatio, getYawDegrees } from './faceShape.js';
-import { decodeImage } from './image.js';
+import { createImage, getImageRegion } from './image.js';
 
+/** Follows the face of the previous frame, and runs the detector only when that fails. */
 function locateFace(models, image, previousRegion) {
   const trackedLandmarks = previousRegion && findLandmarks(models.mesh, image, previousRegion);
-  if (trackedLandmarks) return trackedLandmarks;
-  const [region] = detectFaces(models.detector, image);
-  return region && findLandmarks(models.mesh, image, region);
-}
+  if (trackedLandmarks) return { landmarks: trackedLandmarks, secondFaceRatio: 0 };
 
-function measureFace(models, image, step, previousRegion) {
-  const landmarks = locateFace(models, image, previousRegion);
-  if (!landmarks) return null;
+  const [largest, second] = detectFaces(models.detector, image);
   return {
-    region: getFaceRegion(landmarks),
-    yawDegrees: getYawDegrees(landmarks),
-    widthRatio: getWidthRatio(landmarks),
-    eyeOpenness: step === 'turn' ? null : measureEyeOpenness(models.iris, image, landmarks),
-    embedding: computeEmbedding(models.recognition, image, landmarks),
+    landmarks: largest && findLandmarks(models.mesh, image, largest),
+    secondFaceRatio: second ? second.size / largest.size : 0,
   };
 }
 
-export async function measureFrames(models, jpegs) {
-  const frames = [];
-  for (const [index, step] of CHALLENGE_STEPS.entries()) {
-    const image = await decodeImage(jpegs[index]).catch(() => null);
-    if (!image) return { undecodableIndex: index };
-    frames.push({ face: measureFace(models, image, step, frames.at(-1)?.face?.region) });
-    tf.dispose(image.pixels);
+/** A template is computed once and compared often, so it gets a second, mirrored ResNet pass. */
+function computeIdentityEmbedding(models, image, landmarks, { embedding, isEnrollment }) {
+  const mobileNetEmbedding = computeMobileNetEmbedding(models.mobileNet, image, landmarks);
+  if (!isEnrollment) return buildIdentityEmbedding(embedding, mobileNetEmbedding);
+
+  const mirrored = computeResNetEmbedding(models.resNet, image, landmarks, { isMirrored: true });
+  return buildIdentityEmbedding(averageEmbeddings(embedding, mirrored), mobileNetEmbedding);
+}
+
+function measureImage(models, image, { step, previousRegion, isEnrollment }) {
+  const { landmarks, secondFaceRatio } = locateFace(models, image, previousRegion);
+  if (!landmarks) {
+    return { hasFace: false, brightness: measureBrightness(image, getImageRegion(image)) };
   }
-  return { measurements: frames };
+
+  const region = getFaceRegion(landmarks);
+  const embedding = computeResNetEmbedding(models.resNet, image, landmarks);
+  return {
+    hasFace: true,
+    brightness: measureBrightness(image, region),
+    region,
+    secondFaceRatio,
+    yawDegrees: getYawDegrees(landmarks),
+    widthRatio: getWidthRatio(landmarks),
+    embedding,
+    eyeOpenness: step === 'turn' ? null : measureEyeOpenness(models.iris, image, landmarks),
+    identityEmbedding:
+      step === 'look'
+        ? computeIdentityEmbedding(models, image, landmarks, { embedding, isEnrollment })
+        : null,
+  };
+}
+
+/** Measures decoded frames in challenge order. Returns `{ look, blink, turn }`. */
+export function measureFrames(models, frames, { isEnrollment }) {
+  const measurements = {};
+  let previousRegion;
+  for (const [index, frame] of frames.entries()) {
+    const step = CHALLENGE_STEPS[index];
+    const image = createImage(frame);
+    try {
+      measurements[step] = measureImage(models, image, { step, previousRegion, isEnrollment });
+    } finally {
+      image.pixels.dispose();
+    }
+    previousRegion = measurements[step].region;
+  }
+  return measurements;
 }

@@ -1,5 +1,4 @@
 import * as tf from '@tensorflow/tfjs';
-
 import { MAX_CHANNEL_VALUE } from './image.js';
 
 const TRAINING_MEAN_RGB = [122.782, 117.001, 104.298];
@@ -47,7 +46,7 @@ function createResidualBlock(weights, name) {
 }
 
 /** Builds dlib's face recognition ResNet, which maps an aligned RGB crop to 128 numbers. */
-export function createRecognitionNetwork(weights) {
+export function createResNet(weights) {
   const applyInputLayer = createLayer(weights, INPUT_LAYER_NAME, {
     isDownsampling: true,
     activation: 'relu',
