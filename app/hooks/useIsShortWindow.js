@@ -2,7 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 640;
 
-/** On a short window, decoration gives way so that the content stays in view. */
+/** Whether the window is short for its text size, so that decoration should give way to content. */
 export function useIsShortWindow() {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
 }

@@ -39,25 +39,26 @@ export function RootNavigator() {
   const signOutReason = useSignOutReason();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const linking = useMemo(() => createLinking(apiUrl), [apiUrl]);
+  const isSignedIn = user !== null;
+  const linking = useMemo(() => createLinking(apiUrl, isSignedIn), [apiUrl, isSignedIn]);
 
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} onReady={SplashScreen.hide}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {signOutReason === 'deleted' && renderRoute(DELETION_FILED_ROUTE)}
-        {!user && SIGNED_OUT_ROUTES.map(renderRoute)}
+        {!isSignedIn && SIGNED_OUT_ROUTES.map(renderRoute)}
         {hasTabs && WORK_ROUTES.map(renderRoute)}
         {hasTabs && (
           <Stack.Group navigationKey={store.id}>{INVENTORY_ROUTES.map(renderRoute)}</Stack.Group>
         )}
         {isVerificationRequired && renderRoute(VERIFICATION_ROUTE)}
-        {user && (
+        {isSignedIn && (
           <Stack.Group navigationKey={hasTabs ? 'overTabs' : 'overVerification'}>
             {PRIVACY_ROUTES.map(renderRoute)}
           </Stack.Group>
         )}
       </Stack.Navigator>
-      {user && <SignedInTasks key={user.id} />}
+      {isSignedIn && <SignedInTasks key={user.id} />}
     </NavigationContainer>
   );
 }

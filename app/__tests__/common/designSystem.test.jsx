@@ -1,0 +1,124 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { ApiError } from '@tenlo/domain/errors';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Button, ErrorNotice, Screen, Sheet, TextField } from '../../components/common';
+import { createI18n } from '../../localization/createI18n';
+import { pressHardwareBack } from '../support/renderApp';
+
+const NOTCH_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+function Providers({ children }) {
+  return (
+    <I18nextProvider i18n={createI18n('en')}>
+      <SafeAreaInsetsContext value={NOTCH_INSETS}>
+        <NavigationContainer>{children}</NavigationContainer>
+      </SafeAreaInsetsContext>
+    </I18nextProvider>
+  );
+}
+
+const renderComponent = (element) => render(element, { wrapper: Providers });
+
+describe('Button', () => {
+  test('runs once on a double tap', () => {
+    const submitForm = jest.fn(() => new Promise(() => {}));
+    renderComponent(<Button label="Submit" onPress={submitForm} />);
+
+    fireEvent.press(screen.getByRole('button'));
+    fireEvent.press(screen.getByRole('button'));
+
+    expect(submitForm).toHaveBeenCalledTimes(1);
+  });
+
+  test('is busy and disabled while loading', () => {
+    renderComponent(<Button label="Submit" loading />);
+
+    expect(screen.getByRole('button', { name: 'Submit', busy: true })).toBeDisabled();
+  });
+
+  test('grows with text at 200%', () => {
+    renderComponent(<Button label="Submit" />);
+
+    expect(screen.getByText('Submit')).toHaveProp('maxFontSizeMultiplier', 2);
+    expect(screen.getByRole('button')).toHaveStyle({ minHeight: 54, height: undefined });
+  });
+});
+
+describe('Screen', () => {
+  const getFooterOffset = () => screen.root.find(({ props }) => props.offset).props.offset;
+
+  test('keeps its content inside the safe area', () => {
+    renderComponent(<Screen />);
+
+    expect(screen.root).toHaveStyle({ paddingTop: 47, paddingBottom: 34 });
+  });
+
+  test('lifts its footer by the keyboard height less the home bar', () => {
+    renderComponent(<Screen footer={<Button label="Continue" />} />);
+
+    expect(getFooterOffset()).toEqual({ opened: 34 });
+  });
+
+  test('lifts its footer by the keyboard height less the tab bar', () => {
+    renderComponent(
+      <BottomTabBarHeightContext value={90}>
+        <Screen footer={<Button label="Continue" />} />
+      </BottomTabBarHeightContext>,
+    );
+
+    expect(getFooterOffset()).toEqual({ opened: 90 });
+  });
+});
+
+describe('Sheet', () => {
+  const dragHandleDown = () =>
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [
+      { state: State.END, translationY: 120, velocityY: 0 },
+    ]);
+
+  test.each([
+    ['a press on the backdrop', () => fireEvent.press(screen.getByLabelText('Close'))],
+    ['a drag down', dragHandleDown],
+    ["the system's close request", pressHardwareBack],
+  ])('closes on %s', async (_, dismissSheet) => {
+    const onClose = jest.fn();
+    renderComponent(<Sheet visible title="Lock this phone?" onClose={onClose} />);
+
+    dismissSheet();
+
+    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+});
+
+describe('errors', () => {
+  test('a field announces its error', () => {
+    renderComponent(<TextField label="Email" error="Type the full address." />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Type the full address.',
+    );
+  });
+
+  test('a notice announces its error', () => {
+    renderComponent(<ErrorNotice error={new ApiError('network_error')} />);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^No connection/),
+    );
+  });
+
+  test("an unknown reason shows a general text and not the server's", () => {
+    renderComponent(
+      <ErrorNotice error={new ApiError('newer_reason', 'relation does not exist')} />,
+    );
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(screen.queryByText(/newer_reason|relation/)).toBeNull();
+  });
+});

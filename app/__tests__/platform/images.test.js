@@ -1,0 +1,69 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { createImageService } from '../../services/platform/images';
+
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const PICTURE = { uri: 'camera.jpg', width: 3000, height: 4000 };
+
+/** The encoder writes `compress` times `fullQualityBytes` bytes. `files` are those on disk. */
+function createImages({ fullQualityBytes = 500_000 } = {}) {
+  const files = new Set([PICTURE.uri]);
+  const image = {
+    release: jest.fn(),
+    saveAsync: jest.fn(async ({ compress }) => {
+      const uri = `quality-${compress}.jpg`;
+      files.add(uri);
+      return { uri, base64: Buffer.alloc(fullQualityBytes * compress).toString('base64') };
+    }),
+  };
+  const context = {
+    resize: jest.fn().mockReturnThis(),
+    renderAsync: async () => image,
+    release: jest.fn(),
+  };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  const images = createImageService({ deleteTemporaryFile: (uri) => files.delete(uri) });
+  return { images, context, image, files };
+}
+
+test.each([
+  [3000, 4000, { height: 1600 }],
+  [4000, 3000, { width: 1600 }],
+  [960, 1280, { height: 1280 }],
+])('resizes a photo of %i by %i px to %j', async (width, height, expectedSize) => {
+  const { images, context } = createImages();
+
+  await images.compressPhoto({ ...PICTURE, width, height });
+
+  expect(context.resize).toHaveBeenCalledWith(expectedSize);
+});
+
+test('lowers the quality until a photo fits 500 KB, and keeps only that file', async () => {
+  const { images, files } = createImages({ fullQualityBytes: 900_000 });
+
+  const photo = await images.compressPhoto(PICTURE);
+
+  expect(photo).toEqual({ uri: 'quality-0.5.jpg', bytes: 450_000 });
+  expect([...files]).toEqual([photo.uri]);
+});
+
+test('leaves no file of a face frame', async () => {
+  const { images, files } = createImages();
+
+  await images.encodeFrame(PICTURE);
+
+  expect([...files]).toEqual([]);
+});
+
+test('releases the native objects when saving fails', async () => {
+  const { images, context, image } = createImages();
+  image.saveAsync.mockRejectedValue(new Error('No space left on device'));
+
+  await expect(images.compressPhoto(PICTURE)).rejects.toThrow('No space left on device');
+
+  expect(image.release).toHaveBeenCalled();
+  expect(context.release).toHaveBeenCalled();
+});
