@@ -1,13 +1,26 @@
-const IDLE_CHECK_INTERVAL_MS = 50;
-
 /**
- * Node closes only the connections that are idle when shutdown starts. A keep-alive connection
- * whose request finishes later would hold the process until the keep-alive timeout.
+ * Closes every connection once shutdown has started and the last request has finished. Node would
+ * otherwise wait for connections that were busy when it started, or that never sent a request.
  */
 export function closeConnectionsOnShutdown(server) {
-  let timer;
-  server.addHook('preClose', async () => {
-    timer = setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const httpServer = server.server;
+  let activeRequestCount = 0;
+  let isShuttingDown = false;
+
+  function closeConnectionsIfDrained() {
+    if (isShuttingDown && activeRequestCount === 0) httpServer.closeAllConnections();
+  }
+
+  httpServer.on('request', (request, response) => {
+    activeRequestCount += 1;
+    response.on('close', () => {
+      activeRequestCount -= 1;
+      closeConnectionsIfDrained();
+    });
   });
-  server.addHook('onClose', async () => clearInterval(timer));
+
+  server.addHook('preClose', async () => {
+    isShuttingDown = true;
+    closeConnectionsIfDrained();
+  });
 }

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
 import { test } from 'node:test';
 import { signInAs } from '@tenlo/dev/testing/accountFactories.js';
 import { connectPhone, enrollDevice } from '@tenlo/dev/testing/deviceFactories.js';
@@ -50,3 +52,16 @@ test('finishes a request in progress before it exits on SIGTERM', async (t) => {
 
   assert.deepEqual([(await response).status, await exit], [201, 0]);
 });
+
+test(
+  'exits on SIGTERM although a connection has sent no request',
+  { timeout: 45_000 },
+  async (t) => {
+    const { instance } = await setUpInstance(t);
+    const socket = net.connect(instance.environment.PORT, '127.0.0.1');
+    await once(socket, 'connect');
+    socket.on('error', () => socket.destroy());
+
+    assert.equal(await instance.stop('SIGTERM'), 0);
+  },
+);
