@@ -29,8 +29,10 @@ export function parseCoordinates(input) {
   return isInRange ? coordinates : { error: 'out_of_range' };
 }
 
+/** Each number keeps at least one decimal, which `parseCoordinates` requires. */
 export function formatCoordinates({ lat, lng }) {
-  return `${lat}, ${lng}`;
+  const formatDegrees = (degrees) => degrees.toFixed(DECIMAL_PLACES).replace(/(\.\d+?)0+$/, '$1');
+  return `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
 }
 
 function parseLink(link) {

@@ -24,7 +24,7 @@ export const IMPORT_ERROR_REASONS = [
 // A spreadsheet marks a number as text with ="…" or a leading apostrophe.
 const TEXT_MARKER = /^="(.*)"$|^'(.*)$/;
 const ZERO_DECIMALS = /[.,]00?$/;
-const GROUP_SEPARATORS = /[\s.,'’-]/g;
+const GROUP_SEPARATORS = /[\s-]|[.,'’](?=\d{3})/g;
 // Scientific notation, or its six significant digits written out again.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+?\d+$|^\d{6}0{9}$/i;
 // The only TACs in use that start with a zero are those of reporting body 01.

@@ -5,10 +5,7 @@ export function selectBlocklistEntries(executor, companyId, { q, cursor = [null,
   return executor.queryRows(
     `SELECT imei, note, created_at FROM blocklist_entries
      WHERE company_id = $1
-       AND CASE WHEN $2 = '' THEN true
-                -- Digits have no case or accents, and folding every note is the slow part.
-                WHEN $3::text IS NOT NULL THEN strpos(imei, $3) > 0 OR strpos(note, $2) > 0
-                ELSE contains_text(note, $2) END
+       AND ($2 = '' OR strpos(imei, $3) > 0 OR strpos(folded_note, (SELECT fold_text($2))) > 0)
        AND ($4::timestamptz IS NULL OR (created_at, imei) < ($4, $5::text))
      ORDER BY created_at DESC, imei DESC LIMIT $6`,
     [companyId, text, imeiDigits, ...cursor, limit + 1],

@@ -36,8 +36,9 @@ export function insertSupportedTacs(executor, companyId, entries) {
 /** Inserts `{ imei, note }` entries, skips listed IMEIs, and returns the inserted count. */
 export function insertBlocklistEntries(executor, companyId, entries, now) {
   return executor.execute(
-    `INSERT INTO blocklist_entries (company_id, imei, note, created_at)
-     SELECT $1, imei, note, $3 FROM json_to_recordset($2) AS entry (imei text, note text)
+    `INSERT INTO blocklist_entries (company_id, imei, note, folded_note, created_at)
+     SELECT $1, imei, note, fold_text(note), $3
+     FROM json_to_recordset($2) AS entry (imei text, note text)
      ON CONFLICT DO NOTHING`,
     [companyId, JSON.stringify(entries), now],
   );

@@ -1,22 +1,24 @@
-// SQL predicates on `devices` for DEVICE_CONDITIONS. The overview counts with them and the device
-// list filters with them. Parameter $1 must be the current time, and $2 the company.
-
-/** Commands that failed or expired, unless they were cancelled or a later one replaced them. */
+/** Devices with a command that failed or expired, and that nobody cancelled or sent again. */
 function buildUndeliveredSelect(commandPredicate) {
   return `
-    SELECT device_id FROM commands c
-    WHERE company_id = $2 AND state <> 'delivered' AND ${commandPredicate}
-      AND (state <> 'pending' OR expires_at <= $1) AND (error IS NULL OR error <> 'cancelled')
-      AND NOT EXISTS (SELECT FROM commands later
-                      WHERE later.device_id = c.device_id AND later.sequence_number > c.sequence_number
-                        AND (later.type = 'message') = (c.type = 'message'))`;
+    SELECT DISTINCT device_id FROM commands
+    WHERE company_id = $2 AND ${commandPredicate}
+      AND state <> 'delivered' AND NOT is_superseded AND error IS DISTINCT FROM 'cancelled'
+      AND (state <> 'pending' OR expires_at <= $1)`;
 }
 
-const DEVICE_ID_SELECTS = {
-  never_connected: 'SELECT device_id FROM device_agents WHERE connected_at IS NULL',
+/**
+ * For each of DEVICE_CONDITIONS, the SQL that selects the ids of its devices. The overview counts
+ * them and the device list filters by them. $1 must be the current time, and $2 the company.
+ */
+export const DEVICE_IDS_BY_CONDITION = {
+  never_connected: `
+    SELECT device_id FROM device_agents WHERE managing_company_id = $2 AND connected_at IS NULL`,
+  // A table scan: an index on last_check_in_at would slow down every check-in.
   out_of_contact: `
     SELECT device_id FROM device_agents
-    WHERE connected_at IS NOT NULL AND last_check_in_at <= $1::timestamptz - interval '7 days'`,
+    WHERE last_check_in_at <= $1::timestamptz - 7 * interval '24 hours'
+      AND managing_company_id = $2 AND connected_at IS NOT NULL`,
   // A customer stays locked until an unlock arrives, so this condition has no time limit.
   unlock_undelivered: buildUndeliveredSelect("type = 'unlock'"),
   command_undelivered: buildUndeliveredSelect(
@@ -25,7 +27,3 @@ const DEVICE_ID_SELECTS = {
   command_pending: `
     SELECT device_id FROM commands WHERE company_id = $2 AND state = 'pending' AND expires_at > $1`,
 };
-
-export function buildConditionPredicate(condition) {
-  return `status IN ('active', 'locked') AND id IN (${DEVICE_ID_SELECTS[condition]})`;
-}

@@ -1,6 +1,6 @@
 import { parseSearchQuery } from '@tenlo/domain/search';
 import { buildContainsPattern } from '../database/likePatterns.js';
-import { buildConditionPredicate } from './deviceConditions.js';
+import { DEVICE_IDS_BY_CONDITION } from './deviceConditions.js';
 import { buildDevice, buildDeviceSelect } from './deviceQueries.js';
 
 // Not prepared: planning with the parameter values removes the filters that are null.
@@ -14,7 +14,7 @@ function buildPageSelect(condition) {
         AND (status = $4 OR (status = 'enrolling' AND $4 = 'rejected'))))
       AND ($5::text IS NULL OR search_text LIKE $5 OR (search_text LIKE $6 AND imei LIKE $6))
       AND ($7::timestamptz IS NULL OR (enrolled_at, id) < ($7, $8::uuid))
-      AND ${condition ? buildConditionPredicate(condition) : 'true'}
+      AND ${condition ? `id IN (${DEVICE_IDS_BY_CONDITION[condition]})` : 'true'}
     ORDER BY enrolled_at DESC, id DESC
     LIMIT $9`;
 }

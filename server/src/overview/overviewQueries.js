@@ -1,4 +1,4 @@
-import { buildConditionPredicate } from '../devices/deviceConditions.js';
+import { DEVICE_IDS_BY_CONDITION } from '../devices/deviceConditions.js';
 
 const CHART_DAY_COUNT = 30;
 
@@ -40,8 +40,8 @@ export function countDevicesByStatus(executor, companyId, now) {
 export async function countDevicesInCondition(executor, companyId, condition, now) {
   const { deviceCount } = await executor.queryRow(
     // Not every condition reads $1, and PostgreSQL refuses a parameter that has no type.
-    `SELECT count(*) AS device_count, $1::timestamptz AS counted_at FROM devices
-     WHERE company_id = $2 AND ${buildConditionPredicate(condition)}`,
+    `SELECT count(*) AS device_count, $1::timestamptz AS counted_at
+     FROM (${DEVICE_IDS_BY_CONDITION[condition]}) matches`,
     [now, companyId],
   );
   return deviceCount;

@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  advanceClock,
+  createAccount,
+  giveConsent,
+  signIn,
+  signInAs,
+} from '@tenlo/dev/testing/accountFactories.js';
+import { createSetupLink, signInAdministrator } from '@tenlo/dev/testing/backOfficeFactories.js';
+import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
+import { assertError } from '@tenlo/dev/testing/responses.js';
+import { SAMPLE_FRAMES } from '@tenlo/dev/testing/sampleJpeg.js';
+import { LIFETIMES_MS } from '@tenlo/domain/durations';
+import { setUpServer } from '../support/setUpServer.js';
+import { readBody } from './support.js';
+
+const server = await setUpServer();
+
+/** An employee who has consented, and has signed in on a phone that did not create the account. */
+async function createWaitingEmployee() {
+  const { email } = await createAccount(server, 'associate');
+  const employee = await signIn(server, { email });
+  await giveConsent(employee);
+  return employee;
+}
+
+async function readFaceStatus({ user }) {
+  const administrator = await signInAdministrator(server);
+  return (await readBody(administrator, `/employees/${user.id}`)).faceStatus;
+}
+
+async function readAccessStage(employee) {
+  return (await readBody(employee, '/me')).accessStage;
+}
+
+async function approveFace({ user }) {
+  const administrator = await signInAdministrator(server);
+  return administrator.post(`/employees/${user.id}/face-approval`);
+}
+
+async function resetFace({ user }) {
+  const administrator = await signInAdministrator(server);
+  return administrator.post(`/employees/${user.id}/face-reset`);
+}
+
+test('asks for no approval before the employee consents', async () => {
+  const { email } = await createAccount(server, 'associate');
+
+  const employee = await signIn(server, { email });
+
+  assert.equal(await readFaceStatus(employee), 'no_consent');
+});
+
+test('asks for no approval on the phone that created the account', async () => {
+  const employee = await createAccount(server, 'associate');
+
+  await giveConsent(employee);
+
+  assert.equal(await readFaceStatus(employee), 'not_enrolled');
+});
+
+test('shows a pending approval while another phone waits', async () => {
+  const employee = await createWaitingEmployee();
+
+  assert.equal(await readFaceStatus(employee), 'approval_pending');
+});
+
+test('withdraws the pending approval when that phone signs out', async () => {
+  const employee = await createWaitingEmployee();
+
+  await employee.delete('/auth/session');
+
+  assert.equal(await readFaceStatus(employee), 'not_enrolled');
+});
+
+test('lets an approved employee enroll', async () => {
+  const employee = await createWaitingEmployee();
+
+  const { body } = await approveFace(employee);
+
+  assert.equal(body.faceStatus, 'approved');
+  assert.equal(
+    (await employee.post('/face/enroll', { frames: SAMPLE_FRAMES })).body.result,
+    'pass',
+  );
+});
+
+test('refuses to approve an enrolled employee', async () => {
+  const employee = await signInAs(server, 'associate');
+
+  assertError(await approveFace(employee), 409, 'face_already_enrolled');
+});
+
+test("ends the employee's tokens on a reset", async () => {
+  const employee = await signInAs(server, 'associate');
+
+  await resetFace(employee);
+
+  assertError(await employee.get('/me'), 401, 'unauthenticated');
+});
+
+test('needs an approval after a reset, even on the same phone', async () => {
+  const employee = await signInAs(server, 'associate');
+
+  await resetFace(employee);
+
+  assert.equal(await readAccessStage(await signIn(server, employee)), 'face_approval');
+});
+
+test('makes an administrator whom the operator created wait for approval in the app', async () => {
+  const { email } = await createSetupLink(server);
+  const employee = await signIn(server, { email });
+
+  await giveConsent(employee);
+
+  assert.equal(await readAccessStage(employee), 'face_approval');
+  assert.equal(await readFaceStatus(employee), 'approval_pending');
+});
+
+test('asks again when an approval is not used within 24 hours', async () => {
+  const employee = await createWaitingEmployee();
+  await requireSuccess(approveFace(employee));
+
+  await advanceClock(server, LIFETIMES_MS.faceApproval);
+
+  assert.equal(await readAccessStage(employee), 'face_approval');
+  assert.equal(await readFaceStatus(employee), 'approval_pending');
+});

@@ -1,0 +1,162 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { buildImei } from '@tenlo/dev/demo/demoCompanies.js';
+import { signInToNewCompany } from '@tenlo/dev/testing/backOfficeFactories.js';
+import { assertError } from '@tenlo/dev/testing/responses.js';
+import { LIMITS } from '@tenlo/domain/limits';
+import { setUpServer } from '../support/setUpServer.js';
+import { importCsv, readBody, readField, readLastAuditEvent, readList } from './support.js';
+
+const server = await setUpServer();
+
+const CLEAN_MODELS = [
+  { brand: 'Apple', model: 'iPad 9.7"', tacCount: 1, tacs: ['01234500'] },
+  { brand: 'Lanix', model: 'X1, edición México', tacCount: 1, tacs: ['35000002'] },
+];
+const COMMA_ROWS = '01234500,Apple,"iPad 9.7"""\n35000002,Lanix,"X1, edición México"\n';
+const SEMICOLON_ROWS = '01234500;Apple;iPad 9.7"\r\n35000002;Lanix;X1, edición México\r\n';
+
+const EQUIVALENT_FILES = {
+  'nothing unusual': `tac,brand,model\n${COMMA_ROWS}`,
+  'semicolons, a BOM, CRLF and Spanish headers': `\ufeffCódigo TAC;MARCA;MODELO\r\n${SEMICOLON_ROWS}`,
+  'a title and blank rows': `Modelos, enero;;\r\n;;\r\n\r\nTAC;Marca;Modelo\r\n\r\n${SEMICOLON_ROWS};;\r\n`,
+  'a sep= line': `sep=;\nTAC;Brand;Model\n${SEMICOLON_ROWS}`,
+  'CR line endings': `tac,brand,model\n${COMMA_ROWS}`.replaceAll('\n', '\r'),
+  'tabs in UTF-16': Buffer.from(
+    `\ufeffTAC;Marca;Modelo\r\n${SEMICOLON_ROWS}`.replaceAll(';', '\t'),
+    'utf16le',
+  ),
+  'reordered and extra columns':
+    'Modelo;Precio;TAC (8 dígitos);Marca\niPad 9.7";1,5;01234500;Apple\nX1, edición México;;35000002;Lanix',
+  'numbers marked as text': `tac;brand;model\n="01234500"; Apple ;iPad  9.7"\n'35000002;Lanix;X1, edición México`,
+};
+
+for (const [description, content] of Object.entries(EQUIVALENT_FILES)) {
+  test(`imports a file with ${description}`, async () => {
+    const administrator = await signInToNewCompany(server);
+
+    const { body } = await importCsv(administrator, 'models', content);
+
+    assert.deepEqual(body, { importedCount: 2, duplicateCount: 0 });
+    assert.deepEqual(await readList(administrator, '/models'), CLEAN_MODELS);
+  });
+}
+
+const REFUSED_FILES = [
+  ['blocklist', 'imei\n3.50003E+14', 2, 'rounded_number'],
+  ['blocklist', 'IMEI\r\n3,50003E+14', 2, 'rounded_number'],
+  ['blocklist', 'IMEI;Nota\r\n3,50003E+14;Robado', 2, 'rounded_number'],
+  [
+    'blocklist',
+    'imei,note\r\n490154203237518,"a\r\nb"\r\n\r\n490154203237519,',
+    5,
+    'imei_checksum',
+  ],
+  ['blocklist', 'imei,note\n490154203237518,"Robado\n356938035643809,', 2, 'unclosed_quote'],
+  [
+    'blocklist',
+    Buffer.from('Número IMEI;Nota\n490154203237518;Querétaro', 'latin1'),
+    2,
+    'invalid_encoding',
+  ],
+  ['blocklist', '490154203237518', 1, 'missing_header'],
+  ['blocklist', '', 1, 'missing_header'],
+  ['blocklist', 'Lista de IMEI\nIMEI\n', 2, 'no_rows'],
+  ['blocklist', 'imei,IMEI\n1,2', 1, 'duplicate_column'],
+  ['models', 'PK\x03\x04\x14\0\0\0', 1, 'not_csv'],
+  ['models', 'tac,model\n35000002,A71', 1, 'missing_column'],
+  ['models', 'tac,brand,model\n1234500,Apple,iPhone 4', 2, 'leading_zero_lost'],
+  ['models', 'tac,brand,model\n35000002,Lanix,X1, edición', 2, 'too_many_cells'],
+  ['models', 'tac,brand,model\n35000002,Oppo,A38\n35000002,Oppo,A58', 3, 'conflicting_tac'],
+];
+
+for (const [listName, content, line, reason] of REFUSED_FILES) {
+  test(`reports ${reason} on line ${line} of ${JSON.stringify(String(content))}`, async () => {
+    const response = await importCsv(await signInToNewCompany(server), listName, content);
+
+    assertError(response, 422, 'invalid_rows');
+    assert.deepEqual(
+      response.body.errors.map((error) => [error.line, error.reason]),
+      [[line, reason]],
+    );
+  });
+}
+
+test('names every error and imports nothing', async () => {
+  const administrator = await signInToNewCompany(server);
+  const content = `tac,brand,model\n35000001,Oppo,A38\n3500,,A58\n35000003,Oppo,${'x'.repeat(121)}`;
+
+  const { body } = await importCsv(administrator, 'models', content);
+
+  assert.deepEqual(body.errors, [
+    { line: 3, reason: 'invalid_tac', column: 'tac', value: '3500' },
+    { line: 3, reason: 'missing_value', column: 'brand', value: '' },
+    { line: 4, reason: 'too_long', column: 'model', value: 'x'.repeat(60) },
+  ]);
+  assert.deepEqual(await readList(administrator, '/models'), []);
+});
+
+test('lists the first 1,000 errors and counts them all', async () => {
+  const { body } = await importCsv(
+    await signInToNewCompany(server),
+    'blocklist',
+    `imei\n${'1\n'.repeat(1500)}`,
+  );
+
+  assert.deepEqual([body.errors.length, body.errorCount], [1000, 1500]);
+});
+
+test('counts repeated and already listed IMEIs as duplicates, and audits the counts', async () => {
+  const administrator = await signInToNewCompany(server);
+  const imeis = [1, 2, 3].map((serialNumber) => buildImei(serialNumber));
+  await administrator.post('/blocklist', { imei: imeis[0] });
+
+  const { body } = await importCsv(
+    administrator,
+    'blocklist',
+    ['imei', ...imeis, imeis[2]].join('\n'),
+  );
+
+  assert.deepEqual(body, { importedCount: 2, duplicateCount: 2 });
+  assert.deepEqual((await readLastAuditEvent(administrator)).details, body);
+  assert.deepEqual(await readField(administrator, '/blocklist', 'imei'), imeis.toReversed());
+});
+
+test('imports two large files with the same rows in opposite orders concurrently', async () => {
+  const administrator = await signInToNewCompany(server);
+  const imeis = Array.from({ length: 12_000 }, (_, serialNumber) => buildImei(serialNumber));
+
+  const responses = await Promise.all(
+    [imeis, imeis.toReversed()].map((rows) =>
+      importCsv(administrator, 'blocklist', ['imei', ...rows].join('\n')),
+    ),
+  );
+
+  assert.deepEqual(responses.map(({ body }) => body.importedCount).toSorted(), [0, 12_000]);
+});
+
+test('refuses more than 500,000 rows', async () => {
+  const content = `imei\n${'x\n'.repeat(LIMITS.csvRows + 1)}`;
+
+  const { body } = await importCsv(await signInToNewCompany(server), 'blocklist', content);
+
+  assert.deepEqual(body.errors, [{ line: LIMITS.csvRows + 2, reason: 'too_many_rows' }]);
+});
+
+const TEMPLATE_ROWS = {
+  models: '35000002,Samsung,Galaxy A71',
+  blocklist: '490154203237518,Robado',
+};
+
+for (const [listName, row] of Object.entries(TEMPLATE_ROWS)) {
+  for (const locale of ['es', 'en']) {
+    test(`imports the ${locale} template of the ${listName} once it has a row`, async () => {
+      const administrator = await signInToNewCompany(server);
+      const template = await readBody(administrator, `/${listName}/template?locale=${locale}`);
+
+      const { body } = await importCsv(administrator, listName, `${template}${row}`);
+
+      assert.equal(body.importedCount, 1);
+    });
+  }
+}
