@@ -6,14 +6,14 @@ import { readFirstRecords } from './readRecords.js';
 const DELIMITERS = ['\t', ',', ';', '|'];
 
 /**
- * Finds the row and the delimiter that name the most `columns`. Returns `{ delimiter, line,
- * cellCount, cellIndexes }`, with one index per column, which is -1 for an absent optional one.
+ * Finds the record and the delimiter that name the most `columns`. Returns that record with
+ * `cellIndexes`: one index per column, which is -1 for an absent optional one.
  */
 export function findHeader(bytes, columns) {
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    readFirstRecords(bytes, delimiter).map(({ cells, line }) => {
-      const names = cells.map((cell) => findColumnName(cell, columns));
-      return { delimiter, line, cells, names, matchCount: names.filter(Boolean).length };
+    readFirstRecords(bytes, delimiter).map((record) => {
+      const names = record.cells.map((cell) => findColumnName(cell, columns));
+      return { ...record, names, matchCount: names.filter(Boolean).length };
     }),
   );
   const [header] = candidates.toSorted((left, right) => right.matchCount - left.matchCount);
@@ -24,9 +24,7 @@ export function findHeader(bytes, columns) {
   }
   assertColumnsPresent(header, columns);
 
-  const { delimiter, line, names } = header;
-  const cellIndexes = columns.map(({ name }) => names.indexOf(name));
-  return { delimiter, line, cellCount: names.length, cellIndexes };
+  return { ...header, cellIndexes: columns.map(({ name }) => header.names.indexOf(name)) };
 }
 
 /** Ignores case, accents, punctuation and remarks in parentheses. */

@@ -22,7 +22,7 @@ export async function readTable(bytes, columns, findRowError) {
   const errors = [];
   let errorCount = 0;
 
-  await readRecords(bytes, header.delimiter, ({ cells, line }) => {
+  await readRecords(bytes, header, (cells, line) => {
     const texts = cells.map((cell) => cell.replace(/\s+/g, ' ').trim());
     const isDataRow = line > header.line && texts.some(Boolean);
     if (line > MAX_LINE_COUNT || (isDataRow && rows.length === LIMITS.csvRows)) {
@@ -45,7 +45,7 @@ export async function readTable(bytes, columns, findRowError) {
 
 function parseRow(texts, { header, columns, findRowError }) {
   const row = {};
-  if (texts.slice(header.cellCount).some(Boolean)) {
+  if (texts.slice(header.cells.length).some(Boolean)) {
     return { row, rowErrors: [{ reason: 'too_many_cells' }] };
   }
 

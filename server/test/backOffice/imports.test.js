@@ -20,10 +20,11 @@ const EQUIVALENT_FILES = {
   'nothing unusual': `tac,brand,model\n${COMMA_ROWS}`,
   'semicolons, a BOM, CRLF and Spanish headers': `\ufeffCódigo TAC;MARCA;MODELO\r\n${SEMICOLON_ROWS}`,
   'a title and blank rows': `Modelos, enero;;\r\n;;\r\n\r\nTAC;Marca;Modelo\r\n\r\n${SEMICOLON_ROWS};;\r\n`,
+  'a quoted title of two lines': `"Modelos\r\nenero"\r\n\r\nTAC;Marca;Modelo\r\n${SEMICOLON_ROWS}`,
   'a sep= line': `sep=;\nTAC;Brand;Model\n${SEMICOLON_ROWS}`,
   'CR line endings': `tac,brand,model\n${COMMA_ROWS}`.replaceAll('\n', '\r'),
   'tabs in UTF-16': Buffer.from(
-    `\ufeffTAC;Marca;Modelo\r\n${SEMICOLON_ROWS}`.replaceAll(';', '\t'),
+    `\ufeffModelos\r\nTAC;Marca;Modelo\r\n${SEMICOLON_ROWS}`.replaceAll(';', '\t'),
     'utf16le',
   ),
   'reordered and extra columns':
@@ -45,7 +46,7 @@ for (const [description, content] of Object.entries(EQUIVALENT_FILES)) {
 const REFUSED_FILES = [
   ['blocklist', 'imei\n3.50003E+14', 2, 'rounded_number'],
   ['blocklist', 'IMEI\r\n3,50003E+14', 2, 'rounded_number'],
-  ['blocklist', 'IMEI;Nota\r\n3,50003E+14;Robado', 2, 'rounded_number'],
+  ['blocklist', 'Robos\r\n\r\nIMEI;Nota\r\n3,50003E+14;Robado', 4, 'rounded_number'],
   [
     'blocklist',
     'imei,note\r\n490154203237518,"a\r\nb"\r\n\r\n490154203237519,',
