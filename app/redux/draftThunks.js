@@ -1,4 +1,4 @@
-import { selectAllDrafts, selectDraft, selectOwnDrafts } from './draftSelectors';
+import { selectAllDrafts, selectDraft, selectOpenDraft, selectOwnDrafts } from './draftSelectors';
 import {
   draftDiscarded,
   draftOpened,
@@ -43,8 +43,10 @@ export function deleteOrphanedPhotos() {
     dispatch(deleteUnusedPhotos(fileStorage.listPhotos()));
 }
 
+/** Does nothing while a draft is open: one frame of a dual-SIM label can report two IMEIs. */
 export function startDraft(imei) {
   return (dispatch, getState, { createId }) => {
+    if (selectOpenDraft(getState())) return;
     const { user, store } = selectSession(getState());
     const owner = { userId: user.id, storeId: store.id, storeName: store.name };
     dispatch(draftStarted({ id: createId(), imei, createdAt: Date.now(), ...owner }));

@@ -1,4 +1,5 @@
 import { formatImei } from '@tenlo/domain/imei';
+import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
@@ -23,9 +24,10 @@ const TAG_APPEARANCES = {
 
 export function DraftCard({ draft, onDiscard }) {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { state, isInFlight, photoCount } = useDraftState(draft);
-  const details = [draft.customerRef, formatRelativeTime(draft.createdAt)].filter(Boolean);
+  const { model, customerRef, createdAt } = draft;
+  const title = [model, customerRef].filter(Boolean).join(' · ');
 
   function renderExplanation() {
     if (state === 'uploading') return <UploadProgress photoCount={photoCount} />;
@@ -43,16 +45,18 @@ export function DraftCard({ draft, onDiscard }) {
         <View style={styles.header}>
           <DraftPhoto fileName={Object.values(draft.photos)[0]} style={styles.photo} />
           <View style={styles.text}>
-            <View style={styles.titleRow}>
-              <Text role="heading" variant="bodyStrong" style={styles.title}>
-                {draft.model ?? t('drafts.unknownModel')}
-              </Text>
+            <View style={styles.statusRow}>
               <Tag label={t(`drafts.states.${state}`)} {...TAG_APPEARANCES[state]} />
+              <Text variant="meta">
+                {isToday(createdAt) ? formatTime(createdAt) : formatDate(createdAt)}
+              </Text>
             </View>
-            <Text variant="meta" color="body" tabular>
+            <Text role="heading" variant="bodyStrong" numberOfLines={2}>
+              {title || t('drafts.untitled')}
+            </Text>
+            <Text variant="meta" tabular>
               {formatImei(draft.imei)}
             </Text>
-            <Text variant="meta">{details.join(' · ')}</Text>
           </View>
         </View>
         {renderExplanation()}
@@ -65,14 +69,14 @@ export function DraftCard({ draft, onDiscard }) {
 const styles = StyleSheet.create({
   content: { gap: spacingScale.md, padding: sizes.rowPadding },
   header: { flexDirection: 'row', gap: spacingScale.md },
-  photo: { width: 60, height: 60, borderRadius: radii.field },
+  photo: { width: 60, height: 68, borderRadius: radii.field },
   text: { flex: 1 },
-  titleRow: {
+  statusRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacingScale.xs,
+    marginBottom: spacingScale.xs,
   },
-  title: { flexShrink: 1 },
 });

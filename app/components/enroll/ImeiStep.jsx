@@ -33,7 +33,6 @@ export function ImeiStep({ draft, wizard, onDiscard }) {
       onBlur={finishEditing}
       onSubmitEditing={submitImei}
       inputMode="numeric"
-      returnKeyType="go"
       autoComplete="off"
       autoCorrect={false}
       maxFontSizeMultiplier={1.3}

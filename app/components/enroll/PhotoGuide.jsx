@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 
 const PHONE_OUTLINE = <Rect x={83} y={72} width={134} height={256} rx={24} />;
 
@@ -7,8 +7,7 @@ const SHAPES = {
   front: (
     <>
       {PHONE_OUTLINE}
-      <Path d="M132 300h36" />
-      <Circle cx={150} cy={100} r={8} />
+      <Path d="M134 114h32M134 294h32" />
     </>
   ),
   back: (
@@ -17,7 +16,7 @@ const SHAPES = {
       <Rect x={100} y={92} width={32} height={86} rx={16} />
     </>
   ),
-  imei: <Rect x={36} y={132} width={228} height={136} rx={14} />,
+  imei: <Rect x={40} y={132} width={220} height={136} rx={14} />,
   box: <Rect x={66} y={74} width={168} height={252} rx={12} />,
 };
 

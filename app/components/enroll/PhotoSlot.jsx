@@ -12,13 +12,14 @@ import { PHOTO_KIND_ICONS } from './photoKindIcons';
 export function PhotoSlot({ kind, fileName, disabled, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pictureStyle = [styles.picture, useIsShortWindow() && styles.compactPicture];
+  const isCompact = useIsShortWindow();
+  const pictureStyle = [styles.picture, isCompact && styles.compactPicture];
   const name = t(`device.photos.kinds.${kind}`);
   const action = fileName ? t('enroll.photos.view') : t('enroll.photos.take');
   const color = disabled ? 'hint' : 'brand';
 
   return (
-    <Touchable aria-label={joinSentences(name, action)} disabled={disabled} {...props}>
+    <Touchable aria-label={joinSentences(action, name)} disabled={disabled} {...props}>
       <Panel style={styles.panel}>
         {fileName ? (
           <DraftPhoto fileName={fileName} style={pictureStyle} />
@@ -39,7 +40,7 @@ export function PhotoSlot({ kind, fileName, disabled, ...props }) {
           <Text variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.name}>
             {name}
           </Text>
-          {fileName && <Icon name="refresh" size={18} color="hint" />}
+          {fileName && !isCompact && <Icon name="refresh" size={18} color="hint" />}
         </View>
       </Panel>
     </Touchable>
@@ -49,7 +50,7 @@ export function PhotoSlot({ kind, fileName, disabled, ...props }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: { flexGrow: 1, padding: 6, paddingBottom: 0 },
   picture: { width: '100%', aspectRatio: 1, borderRadius: radii.field },
-  compactPicture: { aspectRatio: 1.6 },
+  compactPicture: { aspectRatio: 1.55 },
   empty: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -66,7 +67,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacingScale.xs,
-    paddingHorizontal: spacingScale.xs,
+    paddingHorizontal: 2,
   },
   name: { flex: 1 },
 }));

@@ -27,8 +27,9 @@ export function Viewfinder({ isEnabled, onImei, style }) {
       isEnabled={isEnabled}
       onBarcode={handleBarcode}
       style={[isCompact ? styles.compactFrame : styles.frame, style]}
+      torchStyle={isCompact && styles.compactTorch}
     >
-      <View style={[styles.target, isCompact && styles.compactTarget]}>
+      <View style={isCompact ? styles.compactTarget : styles.target}>
         {CORNERS.map((corner) => (
           <View key={corner} style={[styles.corner, styles[corner], hint && styles.warning]} />
         ))}
@@ -42,9 +43,11 @@ const { colors } = themes.dark;
 
 const styles = StyleSheet.create({
   frame: { minHeight: 310 },
-  compactFrame: { minHeight: 196 },
+  // Takes the height that the field and its error leave.
+  compactFrame: { flexGrow: 1, minHeight: 150 },
   target: { alignSelf: 'center', width: '80%', aspectRatio: 1.8 },
-  compactTarget: { width: '58%', aspectRatio: 1.5, marginBottom: spacingScale.md },
+  compactTarget: { flex: 1, maxHeight: 170, margin: spacingScale.md, marginBottom: 48 },
+  compactTorch: { margin: 10 },
   corner: {
     position: 'absolute',
     width: 34,
