@@ -10,7 +10,7 @@ const MAX_FACING_YAW_DEGREES = 20;
 const MAX_BLINK_YAW_CHANGE_DEGREES = 12;
 const MIN_TURN_DEGREES = 18;
 /** The openness of a closed eye, as a fraction of its openness in the `look` frame. */
-const MAX_CLOSED_EYE_RATIO = 0.65;
+const MAX_CLOSED_EYE_RATIO = 0.7;
 /** Limits on `widthRatio`, as fractions of its value in the `look` frame. */
 const MAX_BLINK_WIDTH_CHANGE = 1.15;
 const MIN_TURN_WIDTH_CHANGE = 0.92;

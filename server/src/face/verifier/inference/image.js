@@ -5,7 +5,7 @@ const CHANNEL_COUNT = 3;
 const COORDINATES_PER_LANDMARK = 3;
 export const MAX_CHANNEL_VALUE = 255;
 
-/** Copies a decoded frame into a tensor. The caller disposes of `pixels`. */
+/** Copies a decoded frame into a tensor. */
 export function createImage({ data, width, height }) {
   return { width, height, pixels: tf.tensor4d(data, [1, height, width, CHANNEL_COUNT], 'float32') };
 }

@@ -1,6 +1,7 @@
 import { CHALLENGE_STEPS } from '@tenlo/domain/face';
+import * as tf from '@tensorflow/tfjs';
 import { averageEmbeddings, buildIdentityEmbedding } from '../embeddings.js';
-import { measureBrightness } from './brightness.js';
+import { correctExposure, measureBrightness } from './brightness.js';
 import { measureEyeOpenness } from './eyeOpenness.js';
 import { detectFaces } from './faceDetector.js';
 import { computeMobileNetEmbedding, computeResNetEmbedding } from './faceEmbedding.js';
@@ -29,17 +30,20 @@ function computeIdentityEmbedding(models, image, landmarks, { embedding, isEnrol
   return buildIdentityEmbedding(averageEmbeddings(embedding, mirrored), mobileNetEmbedding);
 }
 
-function measureImage(models, image, { step, previousRegion, isEnrollment }) {
-  const { landmarks, secondFaceRatio } = locateFace(models, image, previousRegion);
+function measureFrame(models, frame, { step, previousRegion, isEnrollment }) {
+  const rawImage = createImage(frame);
+  const { landmarks, secondFaceRatio } = locateFace(models, rawImage, previousRegion);
   if (!landmarks) {
-    return { hasFace: false, brightness: measureBrightness(image, getImageRegion(image)) };
+    return { hasFace: false, brightness: measureBrightness(rawImage, getImageRegion(rawImage)) };
   }
 
   const region = getFaceRegion(landmarks);
+  const brightness = measureBrightness(rawImage, region);
+  const image = correctExposure(rawImage, brightness);
   const embedding = computeResNetEmbedding(models.resNet, image, landmarks);
   return {
     hasFace: true,
-    brightness: measureBrightness(image, region),
+    brightness,
     region,
     secondFaceRatio,
     yawDegrees: getYawDegrees(landmarks),
@@ -59,12 +63,8 @@ export function measureFrames(models, frames, { isEnrollment }) {
   let previousRegion;
   for (const [index, frame] of frames.entries()) {
     const step = CHALLENGE_STEPS[index];
-    const image = createImage(frame);
-    try {
-      measurements[step] = measureImage(models, image, { step, previousRegion, isEnrollment });
-    } finally {
-      image.pixels.dispose();
-    }
+    const options = { step, previousRegion, isEnrollment };
+    measurements[step] = tf.tidy(() => measureFrame(models, frame, options));
     previousRegion = measurements[step].region;
   }
   return measurements;
