@@ -18,9 +18,7 @@ function renderEmails({ emails }) {
   const list = getElement('emails');
   list.replaceChildren(...emails.map(createEmailItem));
   if (emails.length === 0) {
-    list.append(
-      createEmptyItem('mail-outline', 'No email yet. Ask for a sign-in code in the app.'),
-    );
+    list.append(createEmptyItem('mail-outline', 'No email yet. Ask the app for a code.'));
   }
 }
 

@@ -41,7 +41,7 @@
 
       <section class="inbox">
         <h2>Inbox</h2>
-        <p class="hint">Every email since the server started. Click a code to copy it.</p>
+        <p class="hint">Click a code to copy it, or an email to read it.</p>
         <ul id="emails" class="list"></ul>
       </section>
 

@@ -1,6 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 const STATUS_POLL_INTERVAL_MS = 250;
+// Expo prints a screenful just after it starts to answer, which would push earlier output away.
+const MENU_OUTPUT_DELAY_MS = 1500;
 
 /** Starts Metro for the dev Expo project and resolves once it answers. Its exit stops `script`. */
 export async function startMetro(script, { port, metroPort, previewUrl, isLan }) {
@@ -16,6 +18,7 @@ export async function startMetro(script, { port, metroPort, previewUrl, isLan })
   script.runExecutable('expo', args, { workspace: 'dev', env }).then(script.stop);
 
   while (!(await isResponding(`${previewUrl}/status`))) await delay(STATUS_POLL_INTERVAL_MS);
+  await delay(MENU_OUTPUT_DELAY_MS);
 }
 
 function isResponding(url) {

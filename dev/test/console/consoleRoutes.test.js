@@ -35,6 +35,12 @@ for (const [serverName, server] of Object.entries(servers)) {
       }
     });
 
+    test('adds the trailing slash that the relative URLs of its page need', async () => {
+      const { headers } = await devConsole.get('/console');
+
+      assert.equal(headers.location, '/dev/console/');
+    });
+
     test('moves a store, so that presence is validated at the new coordinates', async () => {
       const employee = await signInAs(server, 'associate');
       const storeId = employee.store.id;
