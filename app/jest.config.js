@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_PACKAGES = ['@reduxjs/toolkit', '@shopify/flash-list', 'immer', 'react-redux'];
+const ESM_PACKAGES = ['@reduxjs/toolkit', 'immer', 'react-redux'];
 
 const createProject = (platform) => ({
   displayName: platform,

@@ -10,15 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureList = () => ({ x: 0, y: 0, width: 390, height: 844 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measureList,
-    measureFirstChildLayout: measureList,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
-  };
-});
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

@@ -18,8 +18,12 @@ export function useActivation(device) {
   const [needsConfirmation, setNeedsConfirmation] = useState(false);
   const [code, setCode] = useState(null);
 
-  const isConnected = device.connectedAt !== null;
-  const deviceQuery = useDeviceQuery(device.id, isOpen && !isConnected && POLL_INTERVAL_MS);
+  const deviceQuery = useDeviceQuery(
+    device.id,
+    ({ state }) => isOpen && !state.data?.connectedAt && POLL_INTERVAL_MS,
+  );
+  // `device` can be one render behind a read that has just finished.
+  const isConnected = (deviceQuery.data ?? device).connectedAt !== null;
 
   const readDevice = async () => (await deviceQuery.refetch({ throwOnError: true })).data;
 

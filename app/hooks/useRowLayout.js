@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_WIDTH_WITH_TILE = 375;
+const MIN_WIDTH_WITH_TILE = 380;
 const MIN_WIDTH_SIDE_BY_SIDE = 300;
 
-/** As the window narrows or the text grows, a row drops its tile, then stacks its tag under its text. */
+/** As the window narrows or the text grows, a row first drops its tile, then stacks its parts. */
 export function useRowLayout() {
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;

@@ -18,12 +18,11 @@ export function DeviceScanScreen({ navigation }) {
         deniedMessage={t('inventory.scan.denied')}
         style={styles.scanner}
       />
-      {lookup.isPending && (
+      {!lookup.missingImei && !lookup.error && (
         <Notice
-          tone="brand"
-          icon="search"
-          title={t('inventory.scan.searching')}
-          action={<Spinner />}
+          title={lookup.isPending ? t('inventory.scan.searching') : t('inventory.scan.hint.title')}
+          message={t('inventory.scan.hint.message')}
+          action={lookup.isPending && <Spinner />}
         />
       )}
       {lookup.missingImei && (

@@ -87,12 +87,13 @@ test('warns an administrator before detaching a connected phone', async () => {
 });
 
 test('shows a code once an administrator confirms the reconnection', async () => {
-  await openDeviceDetail({ role: 'admin' });
+  const { services } = await openDeviceDetail({ role: 'admin' });
   await pressButton('Reconnect this phone');
 
   await pressButton('Disconnect and continue');
 
   expect(await findQrCode()).toBeOnTheScreen();
+  expect(services.haptics.playSuccess).not.toHaveBeenCalled();
 });
 
 test('does not offer a supervisor to reconnect a phone', async () => {

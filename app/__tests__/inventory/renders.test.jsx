@@ -42,7 +42,7 @@ test("a delivered lock renders only its device's row", async () => {
   await issueCommand(phone.employee, phone.devices[1], 'lock');
   await openDevice(phone.devices[1]);
   await pressButton('Back');
-  await screen.findByLabelText(/Lock is on its way/);
+  await expectText('Lock is on its way');
 
   deliverCommands(phone);
   await screen.findByRole('radio', { name: 'Locked, 1' });

@@ -29,7 +29,7 @@ test.each([
 });
 
 test.each([
-  [-MINUTE_MS, 'hace un momento'],
+  [-MINUTE_MS, 'justo ahora'],
   [12 * MINUTE_MS, 'hace 12 min'],
   [3 * HOUR_MS, 'hace 3 h'],
 ])('an age of %i ms reads %s', (ageMs, expected) => {

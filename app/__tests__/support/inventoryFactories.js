@@ -53,11 +53,9 @@ export async function openDevice(device) {
   await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
 }
 
-const getRowName = ({ customerRef }) => new RegExp(`Contract ${customerRef},`);
-
-export const findDeviceRow = (device) => screen.findByLabelText(getRowName(device));
-export const queryDeviceRow = (device) => screen.queryByLabelText(getRowName(device));
-export const pressDeviceRow = (device) => pressButton(getRowName(device));
+export const findDeviceRow = ({ customerRef }) => screen.findByText(customerRef);
+export const queryDeviceRow = ({ customerRef }) => screen.queryByText(customerRef);
+export const pressDeviceRow = ({ customerRef }) => pressButton(customerRef);
 
 export function expectNoDeviceRow(device) {
   return waitFor(() => expect(queryDeviceRow(device)).not.toBeOnTheScreen());

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
 import { useRowLayout } from '../../hooks/useRowLayout';
-import { Button, ErrorNotice, Panel, Skeleton, Text } from '../common';
+import { Button, ErrorNotice, ListRow, Panel, Skeleton, Text } from '../common';
 import { RowsSkeleton } from '../device/RowsSkeleton';
-import { TaggedRow } from '../device/TaggedRow';
 import { CommandRow } from './CommandRow';
 import { HistoryRow } from './HistoryRow';
 
@@ -37,7 +36,7 @@ export function CommandHistory({ device, history, isUnavailable }) {
 
 function HistoryPanel({ device, history }) {
   const { t } = useTranslation();
-  const { dividerInset } = useRowLayout();
+  const { hasTile, dividerInset } = useRowLayout();
   const { commands, hasMore, isLoadingMore, loadMore } = history;
   const isUnfinished = UNFINISHED_STATUSES.includes(device.status);
   // A cached summary does not say who enrolled the device.
@@ -57,8 +56,8 @@ function HistoryPanel({ device, history }) {
         />
       )}
       {commands.length === 0 && !isUnfinished && (
-        <TaggedRow
-          icon="time-outline"
+        <ListRow
+          icon={hasTile && 'time-outline'}
           title={t('commands.history.empty.title')}
           subtitle={t('commands.history.empty.message')}
         />

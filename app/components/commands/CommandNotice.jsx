@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { OUTCOME_APPEARANCES } from '../../constants/deviceAppearance';
 import { useSession } from '../../hooks/useSession';
 import { describeCommand } from '../../localization/describeCommand';
+import { isUndeliveredCommand } from '../../utils/commandStates';
 import { Notice, Spinner, TextButton } from '../common';
 
 export function CommandNotice({ command, isCancelling, onCancel }) {
   const { t } = useTranslation();
   const { permissions } = useSession();
   const outcome = getCommandOutcome(command);
+  const { icon, tone } = OUTCOME_APPEARANCES[outcome];
   const canCancel = outcome === 'pending' && permissions.includes(command.type);
 
   const cancelAction = isCancelling ? (
@@ -27,7 +29,8 @@ export function CommandNotice({ command, isCancelling, onCancel }) {
       message={t(`commands.explanations.${outcome}`)}
       announcement={null}
       action={canCancel && cancelAction}
-      {...OUTCOME_APPEARANCES[outcome]}
+      icon={icon}
+      tone={isUndeliveredCommand(command) ? 'danger' : tone}
     />
   );
 }

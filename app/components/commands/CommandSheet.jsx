@@ -4,6 +4,7 @@ import { isValidText, normalizeText } from '@tenlo/domain/text';
 import { useTranslation } from 'react-i18next';
 import { COMMAND_ICONS } from '../../constants/deviceAppearance';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { getDeviceName } from '../../utils/getDeviceName';
 import { ConfirmationSheet, Notice, TextField } from '../common';
 import { MessageField } from './MessageField';
 
@@ -34,7 +35,7 @@ export function CommandSheet({ device, submission }) {
         submission.isAfterLateCancel ? t('commands.lateCancel.title') : t(`commands.${type}.title`)
       }
       message={t(`commands.${type}.message`, {
-        model: device.model,
+        name: getDeviceName(device),
         customerRef: device.customerRef,
       })}
       confirmLabel={t(`commands.${type}.confirm`)}

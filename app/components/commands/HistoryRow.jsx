@@ -4,11 +4,10 @@ import { radii, sizes, spacingScale } from '../../constants/tokens';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRowLayout } from '../../hooks/useRowLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { Text } from '../common';
-import { TaggedRow } from '../device/TaggedRow';
+import { ListRow, Text } from '../common';
 
 /** `authorName` is null once that account has been deleted. `text` is a message's content. */
-export function HistoryRow({ authorName, time, text, ...rowProps }) {
+export function HistoryRow({ icon, authorName, time, text, ...rowProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
@@ -18,8 +17,9 @@ export function HistoryRow({ authorName, time, text, ...rowProps }) {
 
   return (
     <View accessible>
-      <TaggedRow
-        subtitle={`${authorName ?? t('commands.history.deletedAuthor')} · ${timestamp}`}
+      <ListRow
+        icon={hasTile && icon}
+        subtitle={`${authorName ?? t('commands.history.deletedAuthor')} ·\u00a0${timestamp}`}
         {...rowProps}
       />
       {text ? (

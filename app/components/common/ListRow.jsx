@@ -8,13 +8,15 @@ import { Touchable } from './Touchable';
 
 /**
  * A tile (`icon` and `tone`, or `leading`), a title, a subtitle, then `children` under them. With
- * `onPress` it is a button, and shows a chevron unless `trailing` is given.
+ * `onPress` it is a button, and shows a chevron unless `trailing` is given. `tag` ends the title's
+ * line, or moves under a title that needs the width.
  */
 export function ListRow({
   icon,
   tone,
   leading = icon && <IconTile icon={icon} tone={tone} />,
   title,
+  tag,
   subtitle,
   numberOfLines,
   onPress,
@@ -30,9 +32,12 @@ export function ListRow({
     <Container style={[styles.row, style]} {...buttonProps} {...props}>
       {leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={numberOfLines}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text variant="bodyStrong" numberOfLines={numberOfLines} style={styles.title}>
+            {title}
+          </Text>
+          {tag}
+        </View>
         {subtitle ? (
           <Text variant="meta" numberOfLines={numberOfLines}>
             {subtitle}
@@ -54,4 +59,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.md,
   },
   text: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacingScale.sm,
+  },
+  title: { flexShrink: 1 },
 });

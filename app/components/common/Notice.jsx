@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRowLayout } from '../../hooks/useRowLayout';
 import { useToneStyles } from '../../hooks/useTheme';
 import { joinSentences } from '../../utils/joinSentences';
 import { Icon } from './Icon';
@@ -23,6 +24,7 @@ export function Notice({
   children,
 }) {
   const toneStyles = useToneStyles();
+  const { isStacked } = useRowLayout();
   useAnnouncement(announcement);
 
   return (
@@ -38,8 +40,9 @@ export function Notice({
           </Text>
         ) : null}
         {children}
+        {isStacked && action && <View style={styles.stackedAction}>{action}</View>}
       </View>
-      {action && <View style={styles.action}>{action}</View>}
+      {!isStacked && action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -55,5 +58,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   text: { flex: 1, gap: 2, paddingTop: 1 },
+  stackedAction: { alignSelf: 'flex-start' },
   action: { alignSelf: 'center', maxWidth: '40%', marginVertical: -spacingScale.md },
 });

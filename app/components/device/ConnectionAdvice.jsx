@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../constants/tokens';
-import { Button, Panel } from '../common';
-import { TaggedRow } from './TaggedRow';
+import { useRowLayout } from '../../hooks/useRowLayout';
+import { Button, ListRow, Panel } from '../common';
 
 /** For a phone that is not connected. Without `onConnect`, it says whom to ask. */
 export function ConnectionAdvice({ onConnect }) {
   const { t } = useTranslation();
+  const { hasTile } = useRowLayout();
   return (
     <Panel>
-      <TaggedRow
-        icon="unlink-outline"
+      <ListRow
+        icon={hasTile && 'unlink-outline'}
         tone="warning"
         title={t('device.activation.adviceTitle')}
         subtitle={

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useEnrollmentAbandonment } from '../../hooks/useEnrollmentAbandonment';
 import { useSession } from '../../hooks/useSession';
+import { getDeviceName } from '../../utils/getDeviceName';
 import { Button, ConfirmationSheet } from '../common';
 
 export function DiscardAction({ device }) {
   const { t } = useTranslation();
   const { permissions } = useSession();
-  const abandonment = useEnrollmentAbandonment(device.id);
+  const abandonment = useEnrollmentAbandonment(device);
   const canDiscard = device.status === 'enrolling' && permissions.includes('enroll');
 
   return (
@@ -25,7 +26,7 @@ export function DiscardAction({ device }) {
         tone="danger"
         title={t('device.discard.title')}
         message={t('device.discard.message', {
-          model: device.model,
+          name: getDeviceName(device),
           customerRef: device.customerRef,
         })}
         confirmLabel={t('device.discard.confirm')}

@@ -15,7 +15,10 @@ export function PhotoStrip({ deviceId, kinds, selectedKind, onSelect }) {
   return (
     <View style={styles.strip}>
       {PHOTO_KINDS.map((kind) => (
-        <View key={kind} style={styles.slot}>
+        <View
+          key={kind}
+          style={[styles.slot, selectedKind && kind !== selectedKind && styles.dimmed]}
+        >
           {kinds.includes(kind) ? (
             <Thumbnail
               deviceId={deviceId}
@@ -76,6 +79,7 @@ function MissingPhoto({ kind }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexDirection: 'row', gap: spacingScale.sm },
   slot: { flex: 1, aspectRatio: 1.1 },
+  dimmed: { opacity: 0.5 },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
   filled: { overflow: 'hidden', backgroundColor: colors.hairline },
   missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textHint },

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/tokens';
 import { Panel, SkeletonBlock, SkeletonRow } from '../common';
 
-/** Has the geometry of a card of `rowCount` TaggedRows. It belongs inside a Skeleton. */
+/** Has the geometry of a card of `rowCount` rows with a tag. It belongs inside a Skeleton. */
 export function RowsSkeleton({ rowCount }) {
   return (
     <Panel dividers="tile">

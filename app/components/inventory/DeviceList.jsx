@@ -1,7 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { radii, spacingScale } from '../../constants/tokens';
 import { useDeviceNavigation } from '../../hooks/useDeviceNavigation';
 import { useRowLayout } from '../../hooks/useRowLayout';
@@ -10,14 +9,17 @@ import { Divider, ErrorNotice, Spinner } from '../common';
 import { PullToRefresh } from '../device/PullToRefresh';
 import { DeviceRow } from './DeviceRow';
 
-// Anchoring to a row would scroll the header away whenever a search adds rows above that row.
-const NO_SCROLL_ANCHOR = { disabled: true };
+// In screen heights. The default of 21 mounts more rows than a cheap phone handles well.
+const WINDOW_SIZE = 7;
 
 const getDeviceId = ({ id }) => id;
 
-/** The rows form one card. `header` scrolls with them, and `emptyView` replaces them. */
+/**
+ * The rows form one card. `header` scrolls with them, and `emptyView` replaces them. FlashList 2 is
+ * not used: it throws when a row's onLayout fires after a search has shortened `data`.
+ */
 export function DeviceList({ inventory, header, emptyView }) {
-  const { devices, hasMore, pageError, loadMore, refresh } = inventory;
+  const { devices, hasMore, isLoading, pageError, loadMore, refresh } = inventory;
   const styles = useStyles();
   const listRef = useRef(null);
   const openDevice = useDeviceNavigation(devices);
@@ -35,6 +37,7 @@ export function DeviceList({ inventory, header, emptyView }) {
     [styles, lastIndex, dividerInset, openDevice],
   );
 
+  const expectsMoreRows = hasMore || (isLoading && devices.length > 0);
   const footer = (
     <View style={styles.footer}>
       {pageError ? <ErrorNotice error={pageError} onRetry={loadMore} /> : <Spinner />}
@@ -42,7 +45,7 @@ export function DeviceList({ inventory, header, emptyView }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       testID="device-list"
       data={devices}
@@ -50,11 +53,12 @@ export function DeviceList({ inventory, header, emptyView }) {
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
-      ListFooterComponent={hasMore ? footer : null}
+      ListFooterComponent={expectsMoreRows ? footer : null}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       refreshControl={<PullToRefresh onRefresh={refresh} />}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      windowSize={WINDOW_SIZE}
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
 import { useRowLayout } from '../../hooks/useRowLayout';
-import { joinSentences } from '../../utils/joinSentences';
-import { Icon, Text } from '../common';
+import { getDeviceName } from '../../utils/getDeviceName';
+import { Icon, ListRow, Text } from '../common';
 import { StatusTag } from '../device/StatusTag';
-import { TaggedRow } from '../device/TaggedRow';
 
 const IMEI_SUFFIX_LENGTH = 4;
 
@@ -25,7 +24,7 @@ export function DeviceRow({ device, onPress }) {
   return (
     <DeviceRowContent
       id={device.id}
-      model={device.model}
+      name={getDeviceName(device)}
       customerRef={device.customerRef}
       imei={device.imei}
       status={device.status}
@@ -40,7 +39,7 @@ export function DeviceRow({ device, onPress }) {
 function listMarkers({ needsConnection, commandType, commandOutcome }, t) {
   const markers = [];
   if (needsConnection) {
-    markers.push({ icon: 'unlink', color: 'warning', label: t('inventory.row.notConnected') });
+    markers.push({ icon: 'unlink', color: 'warning', label: t('inventory.notConnected') });
   }
   if (commandOutcome in COMMAND_MARKERS) {
     const label = t(`commands.${commandType}.outcomes.${commandOutcome}`);
@@ -50,28 +49,21 @@ function listMarkers({ needsConnection, commandType, commandOutcome }, t) {
 }
 
 const DeviceRowContent = memo(function DeviceRowContent(props) {
-  const { id, model, customerRef, imei, status, onPress } = props;
+  const { id, name, customerRef, imei, status, onPress } = props;
   const { t } = useTranslation();
-  const digits = imei.slice(-IMEI_SUFFIX_LENGTH);
-  const markers = listMarkers(props, t);
-  const accessibleName = joinSentences(
-    model,
-    t(`device.status.${status}`),
-    ...markers.map(({ label }) => label),
-    t('inventory.row.identifiers', { customerRef, digits }),
-  );
+  const { hasTile } = useRowLayout();
+  const tag = <StatusTag status={status} />;
 
+  // Without an aria-label, a screen reader reads all of the row's text.
   return (
-    <TaggedRow
-      aria-label={accessibleName}
-      icon="phone-portrait-outline"
-      title={model}
-      numberOfLines={2}
-      tag={<StatusTag status={status} />}
+    <ListRow
+      aria-label={undefined}
+      title={name}
+      {...(hasTile ? { icon: 'phone-portrait-outline', trailing: tag } : { tag, trailing: null })}
       onPress={() => onPress(id)}
     >
-      <Identifiers customerRef={customerRef} digits={digits} />
-      {markers.map(({ icon, color, label }) => (
+      <Identifiers customerRef={customerRef} imei={imei} />
+      {listMarkers(props, t).map(({ icon, color, label }) => (
         <View key={icon} style={styles.marker}>
           <Icon name={icon} size={13} color={color} />
           <Text variant="tag" color={color} style={styles.shrinking}>
@@ -79,20 +71,21 @@ const DeviceRowContent = memo(function DeviceRowContent(props) {
           </Text>
         </View>
       ))}
-    </TaggedRow>
+    </ListRow>
   );
 });
 
 /** A long `customerRef` loses its middle, and the IMEI's digits always stay whole. */
-function Identifiers({ customerRef, digits }) {
+function Identifiers({ customerRef, imei }) {
   const { isStacked } = useRowLayout();
   return (
     <View style={!isStacked && styles.identifiers}>
       <Text variant="meta" numberOfLines={1} ellipsizeMode="middle" style={styles.shrinking}>
         {customerRef}
       </Text>
-      {!isStacked && <Text variant="meta">·</Text>}
-      <Text variant="meta">IMEI …{digits}</Text>
+      <Text variant="meta" style={styles.imei}>
+        {!isStacked && '· '}IMEI …{imei.slice(-IMEI_SUFFIX_LENGTH)}
+      </Text>
     </View>
   );
 }
@@ -101,4 +94,5 @@ const styles = StyleSheet.create({
   identifiers: { flexDirection: 'row', gap: 3 },
   marker: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs, marginTop: 3 },
   shrinking: { flexShrink: 1 },
+  imei: { flexShrink: 0 },
 });
