@@ -41,3 +41,15 @@ export async function holdRequests(page, url) {
   await page.route(url, (route) => release.then(() => route.fallback()));
   return releaseRequests;
 }
+
+/** Scrolls to `locator` on every frame, across resizes, until it is called for another element. */
+export function keepScrolledTo(locator) {
+  return locator.evaluate((element) => {
+    cancelAnimationFrame(window.scrollFrameId);
+    function scrollToElement() {
+      element.scrollIntoView();
+      window.scrollFrameId = requestAnimationFrame(scrollToElement);
+    }
+    scrollToElement();
+  });
+}
