@@ -27,8 +27,8 @@ async function createTemplateFromStill(frame) {
   return encodeTemplate(look.identityEmbedding);
 }
 
-function assertVerdict(verdict, result, failureReason) {
-  assert.deepEqual([verdict.result, verdict.failureReason], [result, failureReason]);
+function assertOutcome(outcome, result, failureReason) {
+  assert.deepEqual([outcome.result, outcome.failureReason], [result, failureReason]);
 }
 
 const VARIANTS = {
@@ -44,7 +44,7 @@ for (const [name, transform] of Object.entries(VARIANTS)) {
   test(`verifies the enrolled person in ${name} frames`, async () => {
     const frames = await transformChallengeFrames(transform);
 
-    assertVerdict(await verifier.verify(frames, template), 'pass');
+    assertOutcome(await verifier.verify(frames, template), 'pass');
   });
 }
 
@@ -54,35 +54,35 @@ test('finds a face again after it moves across the frame', async () => {
     .extend({ left: 380, bottom: 140 })
     .toBuffer();
 
-  const verdict = await verifier.verify([FACING_FRAME, EYES_CLOSED_FRAME, movedFrame], template);
+  const outcome = await verifier.verify([FACING_FRAME, EYES_CLOSED_FRAME, movedFrame], template);
 
-  assertVerdict(verdict, 'pass');
+  assertOutcome(outcome, 'pass');
 });
 
 test("fails a live face against another person's template", async () => {
   const otherTemplate = await createTemplateFromStill(OTHER_PERSON_FRAME);
 
-  assertVerdict(await verifier.verify(CHALLENGE_FRAMES, otherTemplate), 'fail', 'no_match');
+  assertOutcome(await verifier.verify(CHALLENGE_FRAMES, otherTemplate), 'fail', 'no_match');
 });
 
 test('treats one photo sent three times as a spoof and returns no template', async () => {
-  const verdict = await verifier.enroll(repeatFrame(FACING_FRAME));
+  const outcome = await verifier.enroll(repeatFrame(FACING_FRAME));
 
-  assert.deepEqual(verdict, { result: 'spoof', score: 0, failureReason: 'eyes_not_closed' });
+  assert.deepEqual(outcome, { result: 'spoof', score: 0, failureReason: 'eyes_not_closed' });
 });
 
 test('treats a photo that narrows instead of turning as a spoof', async () => {
   const narrowFrame = await sharp(FACING_FRAME).resize(280, 400, { fit: 'fill' }).toBuffer();
 
-  const verdict = await verifier.enroll([FACING_FRAME, EYES_CLOSED_FRAME, narrowFrame]);
+  const outcome = await verifier.enroll([FACING_FRAME, EYES_CLOSED_FRAME, narrowFrame]);
 
-  assertVerdict(verdict, 'spoof', 'head_not_turned');
+  assertOutcome(outcome, 'spoof', 'head_not_turned');
 });
 
 test('fails a blank frame with no_face', async () => {
   const frames = [FACING_FRAME, EYES_CLOSED_FRAME, await createBlankFrame()];
 
-  assertVerdict(await verifier.enroll(frames), 'fail', 'no_face');
+  assertOutcome(await verifier.enroll(frames), 'fail', 'no_face');
 });
 
 test('fails two people side by side with multiple_faces', async () => {
@@ -90,20 +90,20 @@ test('fails two people side by side with multiple_faces', async () => {
     .jpeg()
     .toBuffer();
 
-  assertVerdict(await verifier.enroll(repeatFrame(frame)), 'fail', 'multiple_faces');
+  assertOutcome(await verifier.enroll(repeatFrame(frame)), 'fail', 'multiple_faces');
 });
 
 test('fails underexposed frames with too_dark', async () => {
   const frames = await transformChallengeFrames((image) => image.linear(0.1, 0));
 
-  assertVerdict(await verifier.enroll(frames), 'fail', 'too_dark');
+  assertOutcome(await verifier.enroll(frames), 'fail', 'too_dark');
 });
 
 test('fails a distant face with too_far', async () => {
   const margins = { top: 260, bottom: 260, left: 180, right: 180, background: 'gray' };
   const frames = await transformChallengeFrames((image) => image.resize(120).extend(margins));
 
-  assertVerdict(await verifier.enroll(frames), 'fail', 'too_far');
+  assertOutcome(await verifier.enroll(frames), 'fail', 'too_far');
 });
 
 test('names the frame that cannot be decoded', async () => {

@@ -58,9 +58,9 @@ const SPOOF_CASES = [
 
 for (const [title, failureReason, overrides] of SPOOF_CASES) {
   test(`treats ${title} as a spoof`, () => {
-    const verdict = decideLiveness(createMeasurements(overrides));
+    const outcome = decideLiveness(createMeasurements(overrides));
 
-    assert.deepEqual(verdict, { result: 'spoof', score: 0, failureReason });
+    assert.deepEqual(outcome, { result: 'spoof', score: 0, failureReason });
   });
 }
 
@@ -84,9 +84,9 @@ const FAILING_CASES = [
 
 for (const [title, failureReason, overrides] of FAILING_CASES) {
   test(`fails ${title} with ${failureReason}`, () => {
-    const verdict = decideLiveness(createMeasurements(overrides));
+    const outcome = decideLiveness(createMeasurements(overrides));
 
-    assert.deepEqual(verdict, { result: 'fail', score: 0, failureReason });
+    assert.deepEqual(outcome, { result: 'fail', score: 0, failureReason });
   });
 }
 
@@ -106,7 +106,7 @@ test('fails a live face just below the match threshold with no_match', () => {
 test('withholds the similarity of a photo that matches the template', () => {
   const measurements = createMeasurements({ turn: { yawDegrees: 0 } });
 
-  const verdict = decideVerification(measurements, REFERENCE_EMBEDDING);
+  const outcome = decideVerification(measurements, REFERENCE_EMBEDDING);
 
-  assert.deepEqual(verdict, { result: 'spoof', score: 0, failureReason: 'head_not_turned' });
+  assert.deepEqual(outcome, { result: 'spoof', score: 0, failureReason: 'head_not_turned' });
 });

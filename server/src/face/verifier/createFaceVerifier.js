@@ -4,7 +4,7 @@ import { decodeTemplate, encodeTemplate } from './template.js';
 
 /**
  * The production `faceVerifier`. `options` are `workerCount` and `maxQueueLength`. `frames` holds
- * one JPEG per challenge step, each already accepted by `assertJpeg`. Without a verdict, `enroll`
+ * one JPEG per challenge step, each already accepted by `assertJpeg`. Without an outcome, `enroll`
  * and `verify` throw `invalid_image` or `service_unavailable`.
  */
 export function createFaceVerifier(options) {
@@ -13,9 +13,9 @@ export function createFaceVerifier(options) {
   return {
     async enroll(frames, { signal } = {}) {
       const measurements = await analyzer.measure(frames, { isEnrollment: true, signal });
-      const verdict = decideLiveness(measurements);
-      if (verdict.result !== 'pass') return verdict;
-      return { ...verdict, template: encodeTemplate(measurements.look.identityEmbedding) };
+      const outcome = decideLiveness(measurements);
+      if (outcome.result !== 'pass') return outcome;
+      return { ...outcome, template: encodeTemplate(measurements.look.identityEmbedding) };
     },
 
     async verify(frames, template, { signal } = {}) {

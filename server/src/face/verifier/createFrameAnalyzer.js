@@ -4,7 +4,7 @@ import { decodeFrame } from './decodeFrame.js';
 
 const WORKER_URL = new URL('./faceWorker.js', import.meta.url);
 const MAX_DEFAULT_WORKER_COUNT = 4;
-/** About four seconds of work, so that the last task in the queue ends before its timeout. */
+/** About five seconds of work, so that the last task in the queue ends before its timeout. */
 const QUEUED_TASKS_PER_WORKER = 16;
 
 /** Leaves one core to the event loop. */
