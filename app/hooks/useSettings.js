@@ -1,5 +1,4 @@
 import { useLocales } from 'expo-localization';
-import { useColorScheme } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { resolveLanguage } from '../localization/languages';
 import { languageSelected, selectSettings, themeSelected } from '../redux/slices/settings';
@@ -9,13 +8,11 @@ export function useSettings() {
   const dispatch = useDispatch();
   const { language, theme } = useSelector(selectSettings);
   const systemLocales = useLocales();
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   return {
     language,
     theme,
     activeLanguage: resolveLanguage(language, systemLocales),
-    activeScheme: theme === 'system' ? systemScheme : theme,
     selectLanguage: (value) => dispatch(languageSelected(value)),
     selectTheme: (value) => dispatch(themeSelected(value)),
   };

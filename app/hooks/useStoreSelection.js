@@ -13,7 +13,7 @@ function getDefaultStore([firstStore, ...otherStores]) {
 export function useStoreSelection(onValidated) {
   const dispatch = useDispatch();
   const { haptics, location, storeService } = useServices();
-  const [selectedId, setSelectedId] = useState(null);
+  const [selectedId, setSelectedId] = useState();
 
   const storesQuery = useQuery({
     queryKey: ['stores'],
@@ -21,7 +21,8 @@ export function useStoreSelection(onValidated) {
     gcTime: 0,
   });
   const stores = storesQuery.data ?? [];
-  const selectedStore = stores.find(({ id }) => id === selectedId) ?? getDefaultStore(stores);
+  const selectedStore =
+    selectedId === undefined ? getDefaultStore(stores) : stores.find(({ id }) => id === selectedId);
 
   const validation = useSubmit({
     mutationFn: async () =>

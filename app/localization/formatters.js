@@ -6,6 +6,7 @@ import { isTomorrow } from 'date-fns/isTomorrow';
 import { isYesterday } from 'date-fns/isYesterday';
 
 const METERS_PER_KILOMETER = 1000;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Date arguments are ISO 8601 strings, epoch milliseconds or Date objects. */
 export function createFormatters(languageTag, t) {
@@ -26,7 +27,7 @@ export function createFormatters(languageTag, t) {
   }
 
   function formatTime(date) {
-    return timeFormat.format(new Date(date));
+    return timeFormat.format(new Date(date)).replace(/\s/g, NO_BREAK_SPACE);
   }
 
   /** "today", "5 Jan" or "5 Jan 2025". */

@@ -17,6 +17,7 @@ export function ProfileScreen({ navigation }) {
       <PreferencesPanel />
       <PrivacyPanel>
         <ListRow
+          compact
           icon="key-outline"
           title={t('account.passkeys.title')}
           onPress={() => navigation.navigate('Passkeys')}

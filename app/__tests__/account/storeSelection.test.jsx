@@ -13,6 +13,13 @@ async function openStoreSelection(stores) {
   return { ...phone, restoreStores };
 }
 
+function buildBranches(count) {
+  return Array.from({ length: count }, (_, index) => ({
+    id: `${index}`,
+    name: `Sucursal ${index}`,
+  }));
+}
+
 async function validateStore(name = 'Plaza Centro') {
   await pressControl('radio', name);
   await pressButton('Validate presence');
@@ -44,15 +51,20 @@ test('starts with the store used last selected', async () => {
 });
 
 test('finds one of 500 stores, ignoring accents', async () => {
-  const branches = Array.from({ length: 499 }, (_, index) => ({
-    id: `${index}`,
-    name: `Sucursal ${index}`,
-  }));
-  await openStoreSelection([...branches, { id: 'last', name: 'Coyoacán' }]);
+  await openStoreSelection([...buildBranches(499), { id: 'last', name: 'Coyoacán' }]);
 
   await fillField('Search your stores', 'coyoacan');
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('Coyoacán');
+});
+
+test('clears a selection that the search hides', async () => {
+  await openStoreSelection(buildBranches(7));
+  await pressControl('radio', 'Sucursal 3');
+
+  await fillField('Search your stores', 'Polanco');
+
+  expect(screen.getByRole('button', { name: 'Validate presence' })).toBeDisabled();
 });
 
 test('says whom to ask when no store is assigned', async () => {

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRowLayout } from '../../hooks/useRowLayout';
 import { useSession } from '../../hooks/useSession';
 import { ListRow, TextButton } from '../common';
 
@@ -7,6 +9,15 @@ export function CurrentStoreRow({ onChange }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { store, storeSession, isReady } = useSession();
+  const { isStacked } = useRowLayout();
+
+  const changeButton = (
+    <TextButton
+      label={t('account.store.change')}
+      aria-label={t('account.store.changeLabel')}
+      onPress={onChange}
+    />
+  );
 
   return (
     <ListRow
@@ -18,13 +29,13 @@ export function CurrentStoreRow({ onChange }) {
           ? t('account.store.validUntil', { time: formatTime(storeSession.expiresAt) })
           : t('account.store.expired')
       }
-      trailing={
-        <TextButton
-          label={t('account.store.change')}
-          aria-label={t('account.store.changeLabel')}
-          onPress={onChange}
-        />
-      }
-    />
+      trailing={!isStacked && changeButton}
+    >
+      {isStacked && <View style={styles.stackedAction}>{changeButton}</View>}
+    </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedAction: { alignItems: 'flex-start' },
+});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePrivacyPolicy } from '../../hooks/usePrivacyPolicy';
 import { useSession } from '../../hooks/useSession';
 import { useSignOut } from '../../hooks/useSignOut';
@@ -22,21 +23,24 @@ export function PrivacyPanel({ children }) {
 
   return (
     <>
-      <Panel dividers="tile">
+      <Panel dividers="tile" style={styles.panel}>
         {children}
         <ListRow
+          compact
           icon="document-text-outline"
           title={t('account.privacyPolicy')}
           onPress={openPrivacyPolicy}
         />
         {user.faceConsent && (
           <ListRow
+            compact
             icon="scan-outline"
             title={t('account.revoke.action')}
             onPress={requestRevocation}
           />
         )}
         <ListRow
+          compact
           icon="trash-outline"
           tone="danger"
           title={t('account.requestDeletion')}
@@ -58,3 +62,7 @@ export function PrivacyPanel({ children }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: 2 },
+});

@@ -12,6 +12,7 @@ export function SignOutButton() {
   return (
     <>
       <Button
+        compact
         variant="secondary"
         icon="log-out-outline"
         label={t('account.signOut.action')}

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { themes } from '../../constants/themes';
 import { FormattersContext } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
@@ -13,7 +14,9 @@ import { resolveLanguageTag } from '../../localization/languages';
 
 /** Derives the theme and the language during render, so that no frame shows the previous ones. */
 export function SettingsProvider({ children }) {
-  const { activeLanguage, activeScheme } = useSettings();
+  const { activeLanguage, theme: themeSetting } = useSettings();
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const activeScheme = themeSetting === 'system' ? systemScheme : themeSetting;
   const languageTag = resolveLanguageTag(activeLanguage, useLocales());
   const i18n = useMemo(() => createI18n(activeLanguage), [activeLanguage]);
   const formatters = useMemo(() => createFormatters(languageTag, i18n.t), [languageTag, i18n]);

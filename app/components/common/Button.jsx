@@ -13,7 +13,16 @@ const LABEL_COLORS = {
 };
 
 /** `variant` is `primary`, `secondary`, `danger` or `plain`. A `loading` button keeps its colour. */
-export function Button({ label, icon, variant = 'primary', disabled, loading, style, ...props }) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  compact,
+  disabled,
+  loading,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const isMuted = disabled && !loading;
   const color = isMuted ? 'hint' : LABEL_COLORS[variant];
@@ -26,6 +35,7 @@ export function Button({ label, icon, variant = 'primary', disabled, loading, st
       style={[
         styles.button,
         styles[variant],
+        compact && styles.compact,
         isMuted && variant !== 'plain' && styles.muted,
         style,
       ]}
@@ -56,5 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
   danger: { backgroundColor: colors.tones.danger.foreground },
   plain: { minHeight: sizes.touchTarget },
+  compact: { minHeight: 46 },
   muted: { backgroundColor: colors.hairline },
 }));

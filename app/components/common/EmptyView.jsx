@@ -30,10 +30,11 @@ export function EmptyView({ icon, tone = 'brand', title, message, style, childre
 const styles = StyleSheet.create({
   view: { gap: spacingScale.sm, padding: spacingScale.xxl },
   emblem: { alignSelf: 'center', padding: spacingScale.lg, marginVertical: spacingScale.sm },
-  outerCircle: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.45 },
+  outerCircle: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.55 },
   innerCircle: {
     width: 92,
     height: 92,
+    borderWidth: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -19,6 +19,7 @@ export function ListRow({
   tag,
   subtitle,
   numberOfLines,
+  compact,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="hint" />,
   style,
@@ -29,7 +30,7 @@ export function ListRow({
   const buttonProps = onPress && { onPress, 'aria-label': joinSentences(title, subtitle) };
 
   return (
-    <Container style={[styles.row, style]} {...buttonProps} {...props}>
+    <Container style={[styles.row, compact && styles.compact, style]} {...buttonProps} {...props}>
       {leading}
       <View style={styles.text}>
         <View style={styles.titleLine}>
@@ -58,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.rowPadding,
     paddingVertical: spacingScale.md,
   },
+  compact: { paddingVertical: spacingScale.sm },
   text: { flex: 1 },
   titleLine: {
     flexDirection: 'row',

@@ -42,6 +42,7 @@ export function PermissionSteps({ kind, message }) {
           </View>
         ))}
         <Button
+          compact
           variant="secondary"
           icon="settings-outline"
           label={t('permissions.openSettings')}
@@ -68,5 +69,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.recessed,
   },
   instruction: { flex: 1, paddingTop: 1 },
-  button: { minHeight: 48, marginTop: spacingScale.xs },
+  button: { marginTop: spacingScale.xs },
 }));

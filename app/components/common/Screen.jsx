@@ -73,7 +73,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   centered: { justifyContent: 'center' },
   footer: {
-    gap: spacingScale.sm,
+    gap: 10,
     paddingHorizontal: spacingScale.lg,
     paddingTop: spacingScale.sm,
     paddingBottom: spacingScale.md,

@@ -42,5 +42,5 @@ function RejectionView({ response: { result, failureReason, remainingAttempts } 
 }
 
 const styles = StyleSheet.create({
-  attempts: { alignSelf: 'center' },
+  attempts: { alignSelf: 'center', borderWidth: 1 },
 });

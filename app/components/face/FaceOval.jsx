@@ -1,6 +1,7 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { spacingScale } from '../../constants/tokens';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -52,10 +53,10 @@ export function FaceOval({ progress, tone, children }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  oval: { alignSelf: 'center' },
+  oval: { alignSelf: 'center', marginTop: spacingScale.lg },
   content: {
     flex: 1,
-    margin: 8,
+    margin: spacingScale.sm,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',

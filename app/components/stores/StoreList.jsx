@@ -8,14 +8,25 @@ const MAX_STORES_WITHOUT_SEARCH = 6;
 // An administrator can have hundreds of stores. The search reaches the ones that are not listed.
 const MAX_LISTED_STORES = 30;
 
+function filterStores(stores, query) {
+  const searchText = normalizeSearchText(query);
+  return stores.filter(({ name }) => normalizeSearchText(name).includes(searchText));
+}
+
 export function StoreList({ stores, selectedStore, disabled, onSelect }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [query, setQuery] = useState('');
 
   const isSearchable = stores.length > MAX_STORES_WITHOUT_SEARCH;
-  const searchText = isSearchable ? normalizeSearchText(query) : '';
-  const matches = stores.filter(({ name }) => normalizeSearchText(name).includes(searchText));
+  const matches = isSearchable ? filterStores(stores, query) : stores;
+
+  // The selection never stays on a store that the search hides.
+  function changeQuery(text) {
+    const [firstMatch, ...otherMatches] = filterStores(stores, text);
+    setQuery(text);
+    onSelect(firstMatch && otherMatches.length === 0 ? firstMatch.id : null);
+  }
 
   function renderStore({ id, name, lastValidatedAt }) {
     const isSelected = id === selectedStore?.id;
@@ -48,7 +59,8 @@ export function StoreList({ stores, selectedStore, disabled, onSelect }) {
           label={t('stores.search')}
           placeholder={t('stores.search')}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={changeQuery}
+          readOnly={disabled}
         />
       )}
       {matches.length > 0 ? (
