@@ -1,7 +1,16 @@
 -- Tables that belong to a company reference each other through (company_id, id), so a row cannot
 -- point at another company's row.
 
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
 CREATE DOMAIN locale AS text CHECK (VALUE IN ('es', 'en'));
+
+-- The form in which names are searched and sorted: without case or accents.
+CREATE FUNCTION fold_text(value text) RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
+  RETURN lower(unaccent(value));
+
+CREATE FUNCTION contains_text(value text, query text) RETURNS boolean LANGUAGE sql STABLE PARALLEL SAFE
+  RETURN strpos(fold_text(value), fold_text(btrim(query))) > 0;
 
 CREATE TABLE companies (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -29,3 +38,4 @@ CREATE TABLE stores (
   radius_m integer NOT NULL DEFAULT 150 CHECK (radius_m BETWEEN 50 AND 1000),
   UNIQUE (company_id, id)
 );
+CREATE UNIQUE INDEX one_store_per_name ON stores (company_id, lower(name));

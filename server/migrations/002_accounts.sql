@@ -48,6 +48,7 @@ CREATE TABLE user_stores (
   FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id),
   FOREIGN KEY (company_id, store_id) REFERENCES stores (company_id, id)
 );
+CREATE INDEX user_stores_by_store ON user_stores (store_id);
 
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -64,6 +65,8 @@ CREATE TABLE invitations (
   UNIQUE (company_id, id),
   FOREIGN KEY (company_id, role_id) REFERENCES roles (company_id, id)
 );
+CREATE INDEX invitations_by_company ON invitations (company_id, created_at, id);
+CREATE INDEX invitations_by_email ON invitations (company_id, email);
 
 CREATE TABLE invitation_stores (
   company_id uuid NOT NULL,

@@ -8,14 +8,19 @@ CREATE TABLE supported_tacs (
   model text NOT NULL CHECK (char_length(model) BETWEEN 1 AND 120),
   PRIMARY KEY (company_id, tac)
 );
+CREATE INDEX supported_tacs_by_model ON supported_tacs (company_id, lower(brand), lower(model), tac);
 
 CREATE TABLE blocklist_entries (
   company_id uuid NOT NULL REFERENCES companies,
   imei imei NOT NULL,
   note text,
+  -- fold_text(note), stored because folding 500,000 notes for each search takes too long.
+  folded_note text,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (company_id, imei)
 );
+CREATE INDEX blocklist_entries_by_date ON blocklist_entries (company_id, created_at, imei)
+  INCLUDE (folded_note);
 
 -- TACs that a store tried to enroll and that were refused as unknown_model.
 CREATE TABLE refused_tacs (

@@ -4,6 +4,7 @@ import { createLogger } from './createLogger.js';
 import { createServer } from './createServer.js';
 import { createDatabase } from './database/createDatabase.js';
 import { migrateDatabase } from './database/migrateDatabase.js';
+import { disabledFaceVerifier } from './face/disabledFaceVerifier.js';
 import { createFaceVerifier } from './face/verifier/createFaceVerifier.js';
 import { createMailer } from './mail/createMailer.js';
 import { createPhotoStorage } from './photos/createPhotoStorage.js';
@@ -11,7 +12,7 @@ import { systemClock } from './systemClock.js';
 
 async function main() {
   const config = readConfig(process.env);
-  const { databaseUrl, poolSize, smtpUrl, mailFrom, photoDirectory } = config;
+  const { databaseUrl, poolSize, smtpUrl, mailFrom, photoDirectory, faceWorkerCount } = config;
   const logger = createLogger(config.logLevel);
 
   await mkdir(photoDirectory, { recursive: true });
@@ -23,7 +24,10 @@ async function main() {
     clock: systemClock,
     database: createDatabase({ databaseUrl, poolSize, logger }),
     mailer: createMailer({ smtpUrl, mailFrom, logger }),
-    faceVerifier: createFaceVerifier({ workerCount: config.faceWorkerCount }),
+    faceVerifier:
+      faceWorkerCount === 0
+        ? disabledFaceVerifier
+        : createFaceVerifier({ workerCount: faceWorkerCount }),
     photoStorage: createPhotoStorage(photoDirectory),
   };
   const server = createServer(context);

@@ -73,6 +73,6 @@ export const environmentSchema = appIdentitySchema.extend({
   TLS_KEY_FILE: fileContentSchema.optional(),
   TRUSTED_PROXIES: createListSchema(addressRangeSchema).optional(),
   DATABASE_POOL_SIZE: createIntegerSchema(1, 1000).optional(),
-  FACE_WORKER_COUNT: createIntegerSchema(1, 64).optional(),
+  FACE_WORKER_COUNT: createIntegerSchema(0, 64).optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error']).default('info'),
 });

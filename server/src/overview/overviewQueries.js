@@ -9,10 +9,8 @@ export function findCompanyFigures(executor, companyId, timeZone, now) {
               'hasModels', EXISTS (SELECT FROM supported_tacs WHERE company_id = $2),
               'hasInvitation', EXISTS (SELECT FROM invitations WHERE company_id = $2)
             ) AS setup,
-            (SELECT count(*) FROM stores
-             WHERE company_id = $2
-               AND (SELECT true FROM devices
-                    WHERE store_id = stores.id AND status = 'active' LIMIT 1)) AS store_count,
+            (SELECT count(*) FROM device_counts
+             WHERE company_id = $2 AND status = 'active' AND device_count > 0) AS store_count,
             (SELECT count(*) FROM devices
              WHERE company_id = $2
                AND released_at >= date_trunc('month', $1::timestamptz, $3)) AS released_this_month_count,
@@ -22,18 +20,6 @@ export function findCompanyFigures(executor, companyId, timeZone, now) {
             count(*) FILTER (WHERE issued_at <= $1 - interval '24 hours') AS delayed_command_count
      FROM commands WHERE company_id = $2 AND state = 'pending' AND expires_at > $1`,
     [now, companyId, timeZone],
-  );
-}
-
-/** Only an `enrolling` row needs more than the index to tell its status. */
-export function countDevicesByStatus(executor, companyId, now) {
-  return executor.queryRows(
-    `SELECT status, count(*) AS device_count FROM devices
-     WHERE company_id = $2 AND status <> 'enrolling' GROUP BY 1
-     UNION ALL
-     SELECT get_device_status(status, enrollment_expires_at, $1), count(*) FROM devices
-     WHERE company_id = $2 AND status = 'enrolling' GROUP BY 1`,
-    [now, companyId],
   );
 }
 

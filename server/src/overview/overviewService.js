@@ -1,13 +1,12 @@
 import { ATTENTION_CONDITIONS } from '@tenlo/domain/backOffice';
-import { DEVICE_STATUSES } from '@tenlo/domain/devices';
 import { ApiError } from '@tenlo/domain/errors';
 import { countRefusedTacs } from '../catalog/refusedTacQueries.js';
 import { listCompanyDevices } from '../devices/deviceAdminService.js';
+import { countCompanyDevices } from '../devices/deviceCountQueries.js';
 import { countFaceApprovals } from '../employees/employeeQueries.js';
 import { countUndeliveredInvitations } from '../invitations/invitationAdminQueries.js';
 import {
   countDailyEnrollments,
-  countDevicesByStatus,
   countDevicesInCondition,
   findCompanyFigures,
 } from './overviewQueries.js';
@@ -21,7 +20,7 @@ export async function getOverview(context, actor, timeZone) {
   const now = clock.now();
 
   const [statusCounts, attentionCounts, enrollments, { devices }, ...figures] = await Promise.all([
-    getStatusCounts(database, companyId, now),
+    countCompanyDevices(database, companyId, now),
     getAttentionCounts(database, companyId, now),
     countDailyEnrollments(database, companyId, timeZone, now),
     listCompanyDevices(context, actor, { q: '', limit: RECENT_DEVICE_COUNT }),
@@ -39,14 +38,6 @@ export async function getOverview(context, actor, timeZone) {
     { statusCounts, attentionCounts, enrollments, recentDevices: devices },
     ...figures,
   );
-}
-
-async function getStatusCounts(executor, companyId, now) {
-  const statusCounts = Object.fromEntries(DEVICE_STATUSES.map((status) => [status, 0]));
-  for (const { status, deviceCount } of await countDevicesByStatus(executor, companyId, now)) {
-    statusCounts[status] += deviceCount;
-  }
-  return statusCounts;
 }
 
 async function getAttentionCounts(executor, companyId, now) {

@@ -3,7 +3,7 @@ export function selectStores(executor, companyId, { q, cursor = [null, null], li
     `SELECT id, company_id, name, support_phone, lat, lng, radius_m,
             (SELECT count(*) FROM user_stores a JOIN users u ON u.id = a.user_id
              WHERE a.store_id = stores.id AND u.status = 'active') AS employee_count,
-            (SELECT count(*) FROM devices
+            (SELECT coalesce(sum(device_count), 0) FROM device_counts
              WHERE company_id = $1 AND store_id = stores.id
                AND status IN ('active', 'locked')) AS device_count
      FROM stores
