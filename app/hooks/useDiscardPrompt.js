@@ -1,16 +1,20 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectDraft } from '../redux/draftSelectors';
 import { useDraftActions } from './useDraftActions';
 
 /** Discards a draft, after asking if it has photos to lose. `sheetProps` go to a DiscardSheet. */
 export function useDiscardPrompt() {
   const { discardDraft } = useDraftActions();
-  const [promptedDraft, setPromptedDraft] = useState(null);
-  const closePrompt = () => setPromptedDraft(null);
+  const [draftId, setDraftId] = useState(null);
+  // The sheet closes by itself if the server confirms the draft meanwhile.
+  const promptedDraft = useSelector((state) => selectDraft(state, draftId));
+  const closePrompt = () => setDraftId(null);
 
   function requestDiscard(draft) {
     Keyboard.dismiss();
-    if (Object.keys(draft.photos).length > 0) setPromptedDraft(draft);
+    if (Object.keys(draft.photos).length > 0) setDraftId(draft.id);
     else discardDraft(draft);
   }
 
@@ -22,7 +26,7 @@ export function useDiscardPrompt() {
   return {
     requestDiscard,
     sheetProps: {
-      visible: promptedDraft !== null,
+      visible: promptedDraft !== undefined,
       onConfirm: confirmDiscard,
       onClose: closePrompt,
     },

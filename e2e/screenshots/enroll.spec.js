@@ -44,7 +44,7 @@ test('the IMEI step', async ({ page, openAppAs, scriptPreview, captureState }) =
     request.method() === 'PATCH' ? route.fulfill({ json: {} }) : route.fallback(),
   );
   await scriptPreview({ barcode: '8806095368597' });
-  await page.getByText('That barcode is not the IMEI').waitFor();
+  await page.getByText('Not the IMEI').waitFor();
   await captureState('09-scanner-hint');
 });
 

@@ -59,6 +59,18 @@ test('submits after the user whose token expired signs in again', async () => {
   await expectText('Enrollment confirmed');
 });
 
+test('leaves the drafts screen for sign-in when the token expires', async () => {
+  const phone = await createPhoneWithDraft();
+  phone.services.network.setOnline(false);
+  await openDrafts(phone);
+  await advanceClock(phone.api, LIFETIMES_MS.appToken);
+
+  phone.services.network.setOnline(true);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(readStoredDrafts(phone)).toMatchObject([{ status: 'queued' }]);
+});
+
 test('saves a draft offline with both checks expired', async () => {
   const phone = await createSignedInPhone();
   expireStoredChecks(phone);

@@ -2,9 +2,16 @@ import { BLOCKLISTED_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
 import { generateImei, startEnrollment } from '@tenlo/dev/testing/deviceFactories.js';
 import { SAMPLE_JPEG } from '@tenlo/dev/testing/sampleJpeg.js';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createPhoneWithDraft, openDrafts, readStoredDrafts } from '../support/draftFactories';
+import {
+  PHOTO_UPLOADS,
+  createPhoneWithDraft,
+  openDrafts,
+  readStoredDrafts,
+} from '../support/draftFactories';
 import { enterImei, takePhotos } from '../support/enrollmentSteps';
 import { expectText, fillField, pressButton } from '../support/interactions';
+import { openDevice } from '../support/inventoryFactories';
+import { renderApp } from '../support/renderApp';
 
 /** A phone on the Drafts screen that went offline before the response to `route` arrived. */
 async function interruptSubmission(route) {
@@ -125,6 +132,20 @@ describe('a correction', () => {
 });
 
 describe('a discard', () => {
+  test('from the detail of the enrolling device also deletes its draft', async () => {
+    const phone = await createPhoneWithDraft();
+    await startEnrollment(phone.employee, { draftId: phone.draft.id, imei: phone.draft.imei });
+    phone.proxy.dropRequests(PHOTO_UPLOADS);
+    await renderApp(phone);
+    await openDevice(phone.draft);
+    await pressButton('Discard');
+
+    await pressButton('Discard enrollment');
+
+    await waitFor(() => expect(phone.services.fileStorage.listPhotos()).toEqual([]));
+    expect(readStoredDrafts(phone)).toEqual([]);
+  });
+
   test('frees the IMEI once the connection returns', async () => {
     const phone = await interruptSubmission('POST /devices');
     await pressButton('Discard');

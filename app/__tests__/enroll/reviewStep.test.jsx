@@ -38,6 +38,16 @@ test('submits once on a double tap', async () => {
   expect(proxy.getRequests('POST /devices')).toHaveLength(1);
 });
 
+test('does not let a double tap dismiss the result', async () => {
+  const { services } = await resumeDraft();
+  services.network.setOnline(false);
+  services.timer.waitMs.mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Submit');
+
+  expect(await screen.findByLabelText('Enroll another')).toBeDisabled();
+});
+
 test('shows how many photos the server has', async () => {
   const { proxy } = await resumeDraft();
   proxy.holdResponses(/photos\/imei$/);

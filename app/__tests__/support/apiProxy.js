@@ -70,6 +70,17 @@ export async function startApiProxy(targetUrl) {
       };
     },
 
+    /** Lets `handleRequest` decide the fate of each request with the functions that it receives. */
+    interceptRequests: (route, handleRequest) =>
+      addInterceptor(route, (request, response) =>
+        handleRequest({
+          forwardToApi: () => new Promise((resolve) => forwardRequest(request, resolve)),
+          relayToApp: (apiResponse) => relayResponse(apiResponse, response),
+          sendStatus: (status, body) => response.writeHead(status).end(JSON.stringify(body)),
+          dropConnection: () => request.socket.destroy(),
+        }),
+      ),
+
     close() {
       server.close();
       server.closeAllConnections();

@@ -54,7 +54,7 @@ export function DraftCard({ draft, onDiscard }) {
             <Text role="heading" variant="bodyStrong" numberOfLines={2}>
               {title || t('drafts.untitled')}
             </Text>
-            <Text variant="meta" tabular>
+            <Text variant="meta" tabular maxFontSizeMultiplier={1.4}>
               {formatImei(draft.imei)}
             </Text>
           </View>

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.md,
     paddingVertical: 6,
     borderRadius: radii.button,
-    backgroundColor: 'rgba(11, 12, 18, 0.82)',
+    backgroundColor: 'rgba(11, 12, 18, 0.92)',
   },
   text: { flexShrink: 1 },
 });

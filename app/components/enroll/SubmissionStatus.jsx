@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { useDraftState } from '../../hooks/useDraftState';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { describeRejection } from '../../localization/describeDraft';
 import { Button, DetailRow, Panel, Screen } from '../common';
 import { HandoverWarning } from '../drafts/HandoverWarning';
@@ -12,6 +13,8 @@ import { UploadProgress } from '../drafts/UploadProgress';
 import { ButtonRow } from './ButtonRow';
 import { EnrollHeader } from './EnrollHeader';
 import { ResultView } from './ResultView';
+
+const DOUBLE_TAP_MS = 500;
 
 const isSending = (state) => state === 'queued' || state === 'uploading';
 
@@ -66,14 +69,17 @@ function SubmissionActions({ draft, state, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canEdit, editDraft } = useDraftActions();
-  const closeButton = { label: t('enroll.submission.enrollAnother'), onPress: onClose };
+  // These buttons take the place of Submit, where the second tap of a double tap lands.
+  const disabled = !useHasElapsed(DOUBLE_TAP_MS);
+  const buildButton = (label, onPress) => ({ label, onPress, disabled });
+  const closeButton = buildButton(t('enroll.submission.enrollAnother'), onClose);
 
   if (isSending(state)) return <Button variant="secondary" {...closeButton} />;
   if (state === 'rejected' && canEdit(draft)) {
-    const correctButton = { label: t('drafts.actions.correct'), onPress: () => editDraft(draft) };
+    const correctButton = buildButton(t('drafts.actions.correct'), () => editDraft(draft));
     return <ButtonRow secondary={closeButton} primary={correctButton} />;
   }
-  const draftsButton = { label: t('drafts.title'), onPress: () => navigation.navigate('Drafts') };
+  const draftsButton = buildButton(t('drafts.title'), () => navigation.navigate('Drafts'));
   return <ButtonRow secondary={draftsButton} primary={closeButton} />;
 }
 

@@ -9,6 +9,7 @@ import {
   showActiveDevices,
   submitEnrollment,
 } from '../../support/enrollmentSteps.js';
+import { getDeviceRow } from '../../support/inventorySteps.js';
 import { startTapCounter } from '../../support/tapCounter.js';
 
 test('acceptance check 5: a bad checksum shows an error and makes no eligibility call', async ({
@@ -34,7 +35,7 @@ test('acceptance check 6: an enrolled phone appears under Active', async ({ page
   await submitEnrollment(page, generateImei(), 'CR-204518');
 
   await showActiveDevices(page);
-  await expect(page.getByRole('button', { name: 'Contract CR-204518' })).toBeVisible();
+  await expect(getDeviceRow(page, { customerRef: 'CR-204518' })).toBeVisible();
 });
 
 test('acceptance check 7: an active IMEI is already enrolled, and no device is created', async ({
