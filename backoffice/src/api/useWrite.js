@@ -6,7 +6,7 @@ import { useErrorDescription } from '../localization/useErrorDescription';
  * A mutation that stays pending until the data on screen has been reloaded. A refusal reloads it
  * too, since stale data is the usual cause. The caller shows the error.
  */
-export function useWrite({ successMessage, ...options }) {
+export function useWrite({ successMessageKey, ...options }) {
   const queryClient = useQueryClient();
   const showToast = useToast();
 
@@ -15,7 +15,7 @@ export function useWrite({ successMessage, ...options }) {
     async onSettled(result, error) {
       const hasResponse = !error || error.status !== null;
       if (hasResponse) await queryClient.invalidateQueries();
-      if (!error && successMessage) showToast({ tone: 'success', title: successMessage });
+      if (!error && successMessageKey) showToast({ tone: 'success', titleKey: successMessageKey });
     },
   });
 }

@@ -9,7 +9,8 @@ export function createFormatters(languageTag) {
   }
 
   const formatDate = createDateFormatter({ dateStyle: 'medium' });
-  const relativeTime = new Intl.RelativeTimeFormat(languageTag, { numeric: 'auto' });
+  const relativeTime = new Intl.RelativeTimeFormat(languageTag);
+  const nowText = new Intl.RelativeTimeFormat(languageTag, { numeric: 'auto' }).format(0, 'second');
   const list = new Intl.ListFormat(languageTag);
 
   return {
@@ -27,10 +28,9 @@ export function createFormatters(languageTag) {
 
     formatRelativeTime(timestamp, now = new Date()) {
       const ageMs = now - new Date(timestamp);
-      if (ageMs < MINUTE_MS) return relativeTime.format(0, 'second');
+      if (ageMs < MINUTE_MS) return nowText;
       if (ageMs < HOUR_MS) return relativeTime.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
-      // Up to two days count in hours: "yesterday" would name a calendar day, not an age.
-      if (ageMs < 2 * DAY_MS) return relativeTime.format(-Math.floor(ageMs / HOUR_MS), 'hour');
+      if (ageMs < DAY_MS) return relativeTime.format(-Math.floor(ageMs / HOUR_MS), 'hour');
       if (ageMs < MAX_RELATIVE_AGE_MS)
         return relativeTime.format(-Math.floor(ageMs / DAY_MS), 'day');
       return formatDate(timestamp);

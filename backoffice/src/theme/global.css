@@ -66,7 +66,6 @@ select,
 textarea {
   color: inherit;
   font: inherit;
-  accent-color: var(--primary);
 }
 
 button {

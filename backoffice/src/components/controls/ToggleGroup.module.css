@@ -2,7 +2,7 @@
   min-height: 36px;
   padding: 0 14px;
   font: var(--font-label);
-  white-space: nowrap;
+  overflow-wrap: anywhere;
 
   &:disabled {
     opacity: 0.6;

@@ -40,10 +40,15 @@
 
 .search {
   composes: wrapper;
-  min-width: min(280px, 100%);
+  min-width: 280px;
 
   .input {
     padding-left: 40px;
+
+    &::-webkit-search-cancel-button {
+      filter: grayscale(1);
+      cursor: pointer;
+    }
   }
 
   .adornment {

@@ -33,6 +33,11 @@
   width: min(660px, 100%);
 }
 
+/* A dialog over another one is narrower, so both remain recognizable. */
+.overlay ~ .overlay .dialog {
+  width: min(432px, 100%);
+}
+
 .header {
   display: grid;
   grid-template-columns: auto 1fr;

@@ -18,7 +18,7 @@ export function FormDialog({
   onSubmit,
   onClose,
   onSuccess = onClose,
-  successMessage,
+  successMessageKey,
   fieldErrors,
   submitLabel,
   cancelLabel,
@@ -33,7 +33,7 @@ export function FormDialog({
     defaultValues,
     onSubmit,
     onSuccess,
-    successMessage,
+    successMessageKey,
     fieldErrors,
   });
   const isDirty = confirmsDiscard && form.formState.isDirty;

@@ -30,7 +30,7 @@ export function ToastProvider({ children }) {
         >
           <Summary
             leading={<IconTile icon={TONE_ICONS[toast.tone]} tone={toast.tone} size="small" />}
-            title={toast.title}
+            title={toast.title ?? t(toast.titleKey)}
             detail={toast.message}
           />
           <Toast.Close asChild>
@@ -43,7 +43,7 @@ export function ToastProvider({ children }) {
   );
 }
 
-/** Returns `showToast({ tone, title, message })`. A new toast replaces the previous one. */
+/** Returns `showToast({ tone, title or titleKey, message })`, which replaces any previous toast. */
 export function useToast() {
   return use(ToastContext);
 }

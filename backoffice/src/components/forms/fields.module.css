@@ -53,8 +53,39 @@ legend.label {
 
   input {
     flex: none;
+    display: grid;
     width: 18px;
     height: 18px;
+    border: 1.5px solid var(--text-hint);
+    border-radius: 5px;
+    background: var(--card);
+    appearance: none;
+
+    &:checked {
+      border-color: var(--primary);
+    }
+
+    &[type='checkbox']:checked {
+      background: var(--primary);
+
+      &::before {
+        content: '';
+        background: var(--on-primary);
+        clip-path: polygon(14% 52%, 24% 42%, 41% 59%, 77% 23%, 87% 33%, 41% 79%);
+      }
+    }
+
+    &[type='radio'] {
+      border-radius: 50%;
+
+      &:checked {
+        border-width: 5px;
+      }
+    }
+
+    @media (forced-colors: active) {
+      appearance: auto;
+    }
   }
 
   &:hover {

@@ -10,18 +10,18 @@ export function useWriteForm({
   defaultValues = {},
   onSubmit,
   onSuccess,
-  successMessage,
+  successMessageKey,
   fieldErrors = {},
 }) {
   const form = useForm({ defaultValues });
-  const write = useWrite({ mutationFn: (values) => onSubmit(values), successMessage });
+  const write = useWrite({ mutationFn: (values) => onSubmit(values), successMessageKey });
   // A double click submits twice before `isPending` has rendered.
   const isSubmittingRef = useRef(false);
 
-  function findFieldError({ reason, details }) {
+  function findFieldError({ status, reason, details }) {
     if (fieldErrors[reason]) return fieldErrors[reason];
-    const isFormField = Object.hasOwn(defaultValues, details?.field);
-    return isFormField ? { field: details.field, message: 'validation.rejected' } : null;
+    const isInvalidField = status === 400 && Object.hasOwn(defaultValues, details.field);
+    return isInvalidField ? { field: details.field, message: 'validation.rejected' } : null;
   }
 
   function showFieldError(error) {

@@ -9,15 +9,10 @@
 }
 
 .header {
-  display: grid;
-  grid-template-columns: 1fr auto;
-  align-items: start;
-  gap: 2px 16px;
-
-  @container (width < 640px) {
-    grid-template-columns: 1fr;
-    gap: 8px;
-  }
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 12px 16px;
 }
 
 .heading {
@@ -41,7 +36,8 @@
 }
 
 .description {
-  grid-column: 1 / -1;
+  flex-basis: 100%;
+  margin-top: -8px;
   color: var(--text-body);
   overflow-wrap: anywhere;
 }

@@ -41,6 +41,10 @@
     color: var(--text-body);
   }
 
+  td a:not([data-row-link]) {
+    font-weight: 500;
+  }
+
   tbody tr {
     /* Safari does not make a positioned row the containing block of a RowLink; a transform does. */
     translate: 0;

@@ -1,6 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { SearchInput, Select, TextInput } from '../controls/inputs';
+import { SearchInput, Select } from '../controls/inputs';
 import { ToggleGroup } from '../controls/ToggleGroup';
 import styles from './filters.module.css';
 
@@ -61,26 +60,5 @@ export function ChipFilter({ label, allLabel, options, value, onChange }) {
       value={value || ALL_VALUE}
       onChange={(nextValue) => onChange(nextValue === ALL_VALUE ? '' : nextValue)}
     />
-  );
-}
-
-/** `from` and `to` are the `{ value, onChange }` of the first and last day. */
-export function DateRangeFilter({ from, to }) {
-  const { t } = useTranslation();
-
-  return (
-    <div className={styles.bar}>
-      <DateFilter label={t('common.from')} max={to.value} {...from} />
-      <DateFilter label={t('common.to')} min={from.value} {...to} />
-    </div>
-  );
-}
-
-function DateFilter({ label, onChange, ...inputProps }) {
-  return (
-    <label className={styles.date}>
-      {label}
-      <TextInput type="date" onChange={(event) => onChange(event.target.value)} {...inputProps} />
-    </label>
   );
 }

@@ -5,22 +5,34 @@
   gap: 12px;
 
   > :has(> [type='search']) {
-    flex: 1;
+    flex: 2 1 200px;
+    min-width: 0;
     max-width: 400px;
   }
 
   > :has(> select, > [aria-haspopup]) {
-    width: 200px;
+    flex: 1 1 180px;
+    min-width: 0;
+    max-width: 232px;
   }
 }
 
-.date {
-  display: flex;
-  align-items: center;
+.popover {
+  z-index: 2;
+  display: grid;
   gap: 8px;
-  color: var(--text-body);
+  width: 304px;
+  padding: 10px;
+  border: 1px solid var(--hairline);
+  border-radius: var(--radius-box);
+  background: var(--card);
+  box-shadow: var(--shadow-overlay);
+}
 
-  input {
-    color: var(--text-strong);
+/* Four filters do not fit on one line, so the search field takes its own. */
+@container (width < 860px) {
+  .bar:has(> :nth-child(4)) > :first-child {
+    flex-basis: 100%;
+    max-width: none;
   }
 }

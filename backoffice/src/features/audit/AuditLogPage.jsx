@@ -10,17 +10,13 @@ import { Imei, Timestamp, WrappedText } from '../../components/display/values';
 import { EmptyView } from '../../components/feedback/EmptyView';
 import { Page } from '../../components/layout/Page';
 import { ExportMenu } from '../../components/lists/ExportMenu';
-import {
-  DateRangeFilter,
-  FilterBar,
-  SearchFilter,
-  SelectFilter,
-} from '../../components/lists/filters';
+import { FilterBar, SearchFilter, SelectFilter } from '../../components/lists/filters';
 import { PagedTable } from '../../components/lists/PagedTable';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { EmployeeLink } from '../employees/employeeDisplay';
 import { AuditActionTile } from './AuditActionTile';
 import { convertDayRange } from './convertDayRange';
+import { DateRangeFilter } from './DateRangeFilter';
 import { describeDetails } from './describeAuditEvent';
 import { PersonFilter } from './PersonFilter';
 
@@ -42,7 +38,7 @@ export function AuditLogPage() {
       width: '42%',
       renderCell: (event) => (
         <Summary
-          leading={<AuditActionTile action={event.action} />}
+          leading={<AuditActionTile event={event} />}
           title={t(`audit.actions.${event.action}`)}
           detail={describeDetails(event, t)}
         />

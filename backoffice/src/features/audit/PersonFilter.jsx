@@ -2,13 +2,13 @@ import { Popover } from 'radix-ui';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePagedList, useResource } from '../../api/queries';
-import { SelectButton } from '../../components/controls/inputs';
 import { Summary } from '../../components/display/Summary';
 import { Hint, TruncatedText } from '../../components/display/values';
 import { QueryView } from '../../components/feedback/QueryView';
+import { FilterPopover } from '../../components/lists/FilterPopover';
 import { SearchFilter } from '../../components/lists/filters';
 import { NextPageButton } from '../../components/lists/NextPageButton';
-import styles from './PersonFilter.module.css';
+import styles from './filters.module.css';
 
 /** Searches on the server, because a company can have more employees than a select can list. */
 export function PersonFilter({ value: userId, onChange }) {
@@ -17,22 +17,9 @@ export function PersonFilter({ value: userId, onChange }) {
   const selectedName = userId ? (query.data?.name ?? t('audit.person')) : t('audit.allPeople');
 
   return (
-    <Popover.Root>
-      <Popover.Trigger asChild>
-        <SelectButton>{selectedName}</SelectButton>
-      </Popover.Trigger>
-      <Popover.Portal>
-        <Popover.Content
-          className={styles.popover}
-          aria-label={t('audit.person')}
-          align="start"
-          sideOffset={6}
-          collisionPadding={12}
-        >
-          <PersonSearch onSelect={onChange} />
-        </Popover.Content>
-      </Popover.Portal>
-    </Popover.Root>
+    <FilterPopover label={t('audit.person')} summary={selectedName}>
+      <PersonSearch onSelect={onChange} />
+    </FilterPopover>
   );
 }
 

@@ -15,7 +15,7 @@ export function BlocklistEntryDialog({ onClose }) {
       title={t('blocklist.add')}
       description={t('blocklist.form.description')}
       submitLabel={t('common.add')}
-      successMessage={t('blocklist.form.success')}
+      successMessageKey="blocklist.form.success"
       defaultValues={{ imei: '', note: '' }}
       fieldErrors={{ duplicate_entry: { field: 'imei', message: 'blocklist.form.duplicate' } }}
       onSubmit={addEntry}

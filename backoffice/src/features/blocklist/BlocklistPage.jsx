@@ -17,6 +17,8 @@ import { useFormatters } from '../../localization/useFormatters';
 import { CatalogActions } from '../imports/CatalogActions';
 import { BlocklistEntryDialog } from './BlocklistEntryDialog';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function BlocklistPage() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -95,9 +97,11 @@ function RemoveEntryDialog({ imei, onClose }) {
       icon={trashOutline}
       tone="danger"
       title={t('blocklist.remove.title')}
-      description={t('blocklist.remove.description', { imei })}
+      description={t('blocklist.remove.description', {
+        imei: formatImei(imei).replaceAll(' ', NO_BREAK_SPACE),
+      })}
       submitLabel={t('common.remove')}
-      successMessage={t('blocklist.remove.success')}
+      successMessageKey="blocklist.remove.success"
       onSubmit={() => sendRequest('DELETE', `/blocklist/${imei}`)}
       onClose={onClose}
     />

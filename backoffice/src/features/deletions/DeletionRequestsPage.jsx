@@ -107,7 +107,7 @@ function CompletionDialog({ request: { id, name, email }, onClose }) {
       title={t('deletions.complete.title')}
       description={t('deletions.complete.description')}
       submitLabel={t('deletions.complete.action')}
-      successMessage={t('deletions.complete.success')}
+      successMessageKey="deletions.complete.success"
       onSubmit={() => sendRequest('POST', `/deletion-requests/${id}/complete`)}
       onClose={onClose}
     >

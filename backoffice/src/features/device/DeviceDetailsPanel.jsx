@@ -10,10 +10,9 @@ import { EmployeeLink } from '../employees/employeeDisplay';
 import { ContractDialog } from './dialogs/ContractDialog';
 import { MoveDeviceDialog } from './dialogs/MoveDeviceDialog';
 
-export function DeviceDetailsPanel({ device, openDialog }) {
+export function DeviceDetailsPanel({ device, isEditable, openDialog }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const isEditable = device.status !== 'enrolling' && device.status !== 'rejected';
 
   const contractButton = (
     <IconButton

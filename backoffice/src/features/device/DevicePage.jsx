@@ -21,6 +21,7 @@ export function DevicePage() {
   if (!device) return <PendingDetailPage query={query} title={t('device.title')} parent={parent} />;
 
   const openDeviceDialog = (Component, props) => openDialog(Component, { device, ...props });
+  const isEnrolled = device.status !== 'enrolling' && device.status !== 'rejected';
 
   return (
     <Page
@@ -38,12 +39,16 @@ export function DevicePage() {
       <PageColumns
         aside={
           <>
-            <DeviceDetailsPanel device={device} openDialog={openDeviceDialog} />
+            <DeviceDetailsPanel
+              device={device}
+              isEditable={isEnrolled}
+              openDialog={openDeviceDialog}
+            />
             <PhotosPanel device={device} openDialog={openDeviceDialog} />
           </>
         }
       >
-        <CommandsPanel device={device} openDialog={openDeviceDialog} />
+        {isEnrolled && <CommandsPanel device={device} openDialog={openDeviceDialog} />}
         <HistoryPanel device={device} />
       </PageColumns>
       {dialog}

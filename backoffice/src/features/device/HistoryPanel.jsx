@@ -16,7 +16,7 @@ export function HistoryPanel({ device }) {
     return (
       <ListRow
         key={event.id}
-        leading={<AuditActionTile action={event.action} />}
+        leading={<AuditActionTile event={event} />}
         title={t(`audit.actions.${event.action}`)}
         detail={[describeDetails(event, t), describeActor(event, t)].filter(Boolean).join(' · ')}
       >

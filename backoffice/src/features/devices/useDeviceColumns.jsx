@@ -9,7 +9,7 @@ export function useDeviceColumns() {
   return [
     {
       header: t('devices.fields.model'),
-      width: '23%',
+      width: '26%',
       renderCell: (device) => (
         <RowLink to={`/devices/${device.id}`}>
           <TruncatedText>{formatModelName(device)}</TruncatedText>
@@ -18,13 +18,13 @@ export function useDeviceColumns() {
     },
     {
       header: t('devices.fields.imei'),
-      width: '18%',
+      width: '17%',
       hideBelow: 'medium',
       renderCell: ({ imei }) => <Imei value={imei} />,
     },
     {
       header: t('devices.fields.contract'),
-      width: '15%',
+      width: '14%',
       renderCell: ({ customerRef }) => <TruncatedText>{customerRef}</TruncatedText>,
     },
     {
@@ -34,7 +34,7 @@ export function useDeviceColumns() {
     },
     {
       header: t('devices.fields.lastCheckIn'),
-      width: '14%',
+      width: '13%',
       hideBelow: 'large',
       renderCell: (device) => <LastCheckIn device={device} />,
     },

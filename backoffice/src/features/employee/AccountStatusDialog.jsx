@@ -13,7 +13,7 @@ export function AccountStatusDialog({ employee, status, icon, onClose }) {
       title={t(`employee.statusChanges.${status}.title`)}
       description={t(`employee.statusChanges.${status}.description`, { name: employee.name })}
       submitLabel={t(`employee.statusChanges.${status}.action`)}
-      successMessage={t(`employee.statusChanges.${status}.success`)}
+      successMessageKey={`employee.statusChanges.${status}.success`}
       onSubmit={() => updateEmployee(employee, { status })}
       onClose={onClose}
     />

@@ -19,7 +19,7 @@ export function AssignmentDialog({ employee, onClose }) {
       title={t('employee.assignment.title')}
       description={t('employee.assignment.description', { name: employee.name })}
       submitLabel={t('common.save')}
-      successMessage={t('common.saved')}
+      successMessageKey="common.saved"
       defaultValues={{ roleName: employee.roleName, storeIds: employee.stores.map(({ id }) => id) }}
       fieldErrors={{
         last_administrator: { field: 'roleName', message: 'errors.last_administrator.message' },

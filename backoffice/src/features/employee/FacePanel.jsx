@@ -52,7 +52,7 @@ function FaceDialog({ employee, operation, onClose }) {
       title={t(`employee.face.operations.${operation}.title`)}
       description={t(`employee.face.operations.${operation}.description`, { name: employee.name })}
       submitLabel={t(`employee.face.operations.${operation}.action`)}
-      successMessage={t(`employee.face.operations.${operation}.success`)}
+      successMessageKey={`employee.face.operations.${operation}.success`}
       onSubmit={() => sendRequest('POST', `/employees/${employee.id}/face-${operation}`)}
       onClose={onClose}
     />

@@ -62,7 +62,7 @@ function RemovePasskeyDialog({ employee, passkeyId, onClose }) {
       title={t('employee.passkeys.remove.title')}
       description={t('employee.passkeys.remove.description', { name: employee.name })}
       submitLabel={t('employee.passkeys.remove.action')}
-      successMessage={t('employee.passkeys.remove.success')}
+      successMessageKey="employee.passkeys.remove.success"
       onSubmit={() => sendRequest('DELETE', `/employees/${employee.id}/passkeys/${passkeyId}`)}
       onClose={onClose}
     />

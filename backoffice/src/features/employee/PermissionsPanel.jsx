@@ -17,7 +17,7 @@ export function PermissionsPanel({ employee, isEditable }) {
   const write = useInlineWrite({
     scope: { id: employee.id },
     mutationFn: (permissionOverrides) => updateEmployee(employee, { permissionOverrides }),
-    successMessage: t('employee.permissions.success'),
+    successMessageKey: 'employee.permissions.success',
   });
   const overrides = write.isPending ? write.variables : employee.permissionOverrides;
 

@@ -45,7 +45,7 @@ export function EmployeesPage() {
       renderCell: ({ faceStatus }) => <FaceStatusTag faceStatus={faceStatus} />,
     },
     {
-      header: t('employees.account'),
+      header: t('common.status'),
       width: '15%',
       renderCell: ({ status }) => <EmployeeStatusTag status={status} />,
     },

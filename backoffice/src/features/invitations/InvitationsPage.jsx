@@ -142,7 +142,7 @@ function RevokeDialog({ invitation, onClose }) {
       title={t('invitations.revoke.title')}
       description={t('invitations.revoke.description', { email: invitation.email })}
       submitLabel={t('invitations.revoke.action')}
-      successMessage={t('invitations.revoke.success')}
+      successMessageKey="invitations.revoke.success"
       onSubmit={() => sendRequest('POST', `/invitations/${invitation.id}/revoke`)}
       onClose={onClose}
     />

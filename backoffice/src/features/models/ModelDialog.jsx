@@ -6,6 +6,7 @@ import { usePagedList } from '../../api/queries';
 import { sendRequest } from '../../api/sendRequest';
 import { ToggleGroup } from '../../components/controls/ToggleGroup';
 import { FormDialog } from '../../components/dialogs/FormDialog';
+import { Hint } from '../../components/display/values';
 import { ErrorNotice, Notice } from '../../components/feedback/Notice';
 import { FieldRow, TextField } from '../../components/forms/TextField';
 import { formatModelName } from '../devices/deviceDisplay';
@@ -26,7 +27,7 @@ export function ModelDialog({ modelKey, tac, onClose }) {
         tac ? t('models.form.refusedDescription', { tac }) : t('models.form.description')
       }
       submitLabel={t('common.add')}
-      successMessage={t('models.form.success')}
+      successMessageKey="models.form.success"
       defaultValues={{ brand: '', model: '', ...modelKey, tacs: tac ?? '' }}
       ErrorView={ModelErrorNotice}
       onSubmit={(values) =>
@@ -91,13 +92,16 @@ function ModelSuggestions() {
   }
 
   return (
-    <ToggleGroup
-      variant="chips"
-      label={t('models.title')}
-      options={models.map(formatModelName).map((name) => ({ value: name, label: name }))}
-      value={typedName}
-      onChange={selectModel}
-    />
+    <>
+      <Hint>{t('models.form.suggestions')}</Hint>
+      <ToggleGroup
+        variant="chips"
+        label={t('models.form.suggestions')}
+        options={models.map(formatModelName).map((name) => ({ value: name, label: name }))}
+        value={typedName}
+        onChange={selectModel}
+      />
+    </>
   );
 }
 

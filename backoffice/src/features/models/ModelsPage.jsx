@@ -133,7 +133,7 @@ function RemoveModelDialog({ modelKey, onClose }) {
       title={t('models.remove.title')}
       description={t('models.remove.description', { name: formatModelName(modelKey) })}
       submitLabel={t('models.remove.action')}
-      successMessage={t('models.remove.success')}
+      successMessageKey="models.remove.success"
       onSubmit={() => sendRequest('DELETE', '/models', { query: modelKey })}
       onClose={onClose}
     />

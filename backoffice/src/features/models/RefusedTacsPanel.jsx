@@ -21,7 +21,7 @@ export function RefusedTacsPanel({ openDialog }) {
   });
   const dismissal = useInlineWrite({
     mutationFn: (tac) => sendRequest('DELETE', `/refused-tacs/${tac}`),
-    successMessage: t('models.refused.dismissed'),
+    successMessageKey: 'models.refused.dismissed',
   });
   if (!query.data?.rows.length) return null;
 

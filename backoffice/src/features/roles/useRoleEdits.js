@@ -1,12 +1,10 @@
 import { resolvePermissions } from '@tenlo/domain/permissions';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { sendRequest } from '../../api/sendRequest';
 import { useInlineWrite } from '../../api/useWrite';
 
 /** Unsaved changes to the permissions of `roles`, kept apart from them so a refresh loses none. */
 export function useRoleEdits(roles) {
-  const { t } = useTranslation();
   const [editsByRoleId, setEditsByRoleId] = useState({});
 
   const getEdits = (role) => editsByRoleId[role.id] ?? {};
@@ -26,7 +24,7 @@ export function useRoleEdits(roles) {
         });
       }
     },
-    successMessage: t('common.saved'),
+    successMessageKey: 'common.saved',
   });
 
   return {

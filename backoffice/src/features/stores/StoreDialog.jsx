@@ -31,7 +31,7 @@ export function StoreDialog({ store, onClose }) {
       title={t(store ? 'stores.edit' : 'stores.add')}
       description={t('stores.form.description')}
       submitLabel={t(store ? 'common.save' : 'stores.add')}
-      successMessage={t(store ? 'common.saved' : 'stores.form.added')}
+      successMessageKey={store ? 'common.saved' : 'stores.form.added'}
       defaultValues={{
         name: store?.name ?? '',
         coordinates: store ? formatCoordinates(store) : '',

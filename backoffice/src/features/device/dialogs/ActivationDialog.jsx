@@ -1,6 +1,6 @@
 import { formatCode } from '@tenlo/domain/codes';
 import { buildActivationPayload } from '@tenlo/domain/devices';
-import { qrCodeOutline } from 'ionicons/icons';
+import { checkmarkCircle, qrCodeOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import QRCode from 'react-qr-code';
@@ -10,7 +10,6 @@ import { CopyButton } from '../../../components/controls/CopyButton';
 import { Dialog, DialogActions } from '../../../components/dialogs/Dialog';
 import { FormDialog } from '../../../components/dialogs/FormDialog';
 import { Hint } from '../../../components/display/values';
-import { Notice } from '../../../components/feedback/Notice';
 import { useFormatters } from '../../../localization/useFormatters';
 import { DeviceCard } from '../../devices/deviceDisplay';
 import { useSession } from '../../session/useSession';
@@ -46,6 +45,26 @@ function ActivationCodeDialog({ deviceId, activationCode, expiresAt, onClose }) 
   const { formatTime } = useFormatters();
   const { serverUrl } = useSession();
   const { imei, connectedAt } = useDevice(deviceId).data;
+  const doneButton = (
+    <Button variant="primary" onClick={onClose}>
+      {t('common.done')}
+    </Button>
+  );
+
+  if (connectedAt) {
+    return (
+      <Dialog
+        key="connected"
+        icon={checkmarkCircle}
+        tone="success"
+        title={t('device.activation.connected.title')}
+        description={t('device.activation.connected.message')}
+        onClose={onClose}
+      >
+        <DialogActions>{doneButton}</DialogActions>
+      </Dialog>
+    );
+  }
 
   return (
     <Dialog
@@ -54,29 +73,19 @@ function ActivationCodeDialog({ deviceId, activationCode, expiresAt, onClose }) 
       description={t('device.activation.instructions')}
       onClose={onClose}
     >
-      {connectedAt ? (
-        <Notice
-          tone="success"
-          title={t('device.activation.connected.title')}
-          message={t('device.activation.connected.message')}
+      <div className={styles.code}>
+        <QRCode
+          role="img"
+          aria-label={t('device.activation.qrLabel')}
+          size={224}
+          value={buildActivationPayload({ serverUrl, imei, activationCode })}
         />
-      ) : (
-        <div className={styles.code}>
-          <QRCode
-            role="img"
-            aria-label={t('device.activation.qrLabel')}
-            size={224}
-            value={buildActivationPayload({ serverUrl, imei, activationCode })}
-          />
-          <code>{formatCode(activationCode)}</code>
-          <Hint>{t('common.validUntil', { time: formatTime(expiresAt) })}</Hint>
-        </div>
-      )}
+        <code>{formatCode(activationCode)}</code>
+        <Hint>{t('common.validUntil', { time: formatTime(expiresAt) })}</Hint>
+      </div>
       <DialogActions>
-        {!connectedAt && <CopyButton text={formatCode(activationCode)} />}
-        <Button variant="primary" onClick={onClose}>
-          {t('common.done')}
-        </Button>
+        <CopyButton text={formatCode(activationCode)} />
+        {doneButton}
       </DialogActions>
     </Dialog>
   );

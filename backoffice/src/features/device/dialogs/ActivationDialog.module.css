@@ -10,6 +10,7 @@
     padding: 20px;
     border-radius: var(--radius-box);
     background: white;
+    shape-rendering: crispEdges;
   }
 
   code {

@@ -14,7 +14,7 @@ export function CancelCommandDialog({ device, command, onClose }) {
       description={t('commands.cancel.description')}
       cancelLabel={t('commands.cancel.keep')}
       submitLabel={t('commands.cancel.action')}
-      successMessage={t('commands.cancel.success')}
+      successMessageKey="commands.cancel.success"
       onSubmit={() => sendRequest('POST', `/devices/${device.id}/commands/${command.id}/cancel`)}
       onClose={onClose}
     />

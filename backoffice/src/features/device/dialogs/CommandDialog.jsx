@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendRequest } from '../../../api/sendRequest';
 import { FormDialog } from '../../../components/dialogs/FormDialog';
+import { Notice } from '../../../components/feedback/Notice';
 import { TextField } from '../../../components/forms/TextField';
 import { DeviceCard } from '../../devices/deviceDisplay';
 import { COMMAND_ICONS } from '../commandIcons';
@@ -31,12 +32,19 @@ export function CommandDialog({ device, type, onClose }) {
       title={t(`commands.types.${type}.title`)}
       description={t(`commands.types.${type}.description`)}
       submitLabel={t(`commands.types.${type}.submit`)}
-      successMessage={t('commands.sent')}
+      successMessageKey="commands.sent"
       defaultValues={DEFAULT_VALUES[type]}
       onSubmit={issueCommand}
       onClose={onClose}
     >
       <DeviceCard device={device} />
+      {!device.connectedAt && (
+        <Notice
+          tone="warning"
+          title={t('device.notConnected.title')}
+          message={t('commands.needsConnection')}
+        />
+      )}
       {type === 'message' && (
         <TextField
           name="text"

@@ -14,7 +14,7 @@ export function ContractDialog({ device, onClose }) {
       title={t('device.contract.title')}
       description={t('device.contract.description')}
       submitLabel={t('common.save')}
-      successMessage={t('common.saved')}
+      successMessageKey="common.saved"
       defaultValues={{ customerRef: device.customerRef }}
       onSubmit={(body) => sendRequest('PATCH', `/devices/${device.id}`, { body })}
       onClose={onClose}

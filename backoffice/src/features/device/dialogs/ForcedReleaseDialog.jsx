@@ -18,7 +18,7 @@ export function ForcedReleaseDialog({ device, onClose }) {
       title={t('device.forcedRelease.title')}
       description={t('device.forcedRelease.description')}
       submitLabel={t('device.forcedRelease.submit')}
-      successMessage={t('device.forcedRelease.success')}
+      successMessageKey="device.forcedRelease.success"
       defaultValues={{ reason: '', confirmation: '' }}
       onSubmit={({ reason }) =>
         sendRequest('POST', `/devices/${device.id}/release`, { body: { reason } })

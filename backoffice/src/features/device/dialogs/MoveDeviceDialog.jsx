@@ -16,7 +16,7 @@ export function MoveDeviceDialog({ device, onClose }) {
       title={t('device.move.title')}
       description={t('device.move.description', { storeName: device.storeName })}
       submitLabel={t('device.move.submit')}
-      successMessage={t('device.move.success')}
+      successMessageKey="device.move.success"
       defaultValues={{ storeId: '' }}
       onSubmit={(body) => sendRequest('PATCH', `/devices/${device.id}`, { body })}
       onClose={onClose}

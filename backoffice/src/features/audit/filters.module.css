@@ -1,16 +1,13 @@
-.popover {
-  z-index: 2;
-  width: 320px;
-  padding: 8px;
-  border: 1px solid var(--hairline);
-  border-radius: var(--radius-box);
-  background: var(--card);
-  box-shadow: var(--shadow-overlay);
+.day {
+  display: grid;
+  grid-template-columns: 4rem 1fr;
+  align-items: center;
+  padding-left: 6px;
 }
 
 .options {
   max-height: 300px;
-  margin-top: 8px;
+
   overflow-y: auto;
 
   > p {
