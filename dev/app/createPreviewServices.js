@@ -1,5 +1,6 @@
 import { createPlatformServices } from '@tenlo/app/services/platform/createPlatformServices.js';
 import { createImageService } from '@tenlo/app/services/platform/images.js';
+import { createBrowserNetwork } from './browserNetwork.js';
 import { browserPasskeys } from './browserPasskeys.js';
 import { createFakeCamera } from './fakeCamera.jsx';
 import { fakeFileStorage } from './fakeFileStorage.js';
@@ -25,6 +26,7 @@ export function createPreviewServices(apiUrl) {
     fileStorage: fakeFileStorage,
     images: createImageService(fakeFileStorage),
     location: createFakeLocation(previewState.readState),
+    network: createBrowserNetwork(apiUrl),
     passkeys: browserPasskeys,
     secureStore: fakeSecureStore,
     system: {

@@ -2,6 +2,9 @@ import { execSync } from 'node:child_process';
 import path from 'node:path';
 
 const HOST = 'tenlo.example.com';
+// Expo applies expo-dev-client's plugin wherever the package resolves. The plugin adds this key,
+// and an Xcode build phase that deletes it from release builds.
+const DEBUG_PROMPT_KEY = 'NSLocalNetworkUsageDescription';
 
 const config = JSON.parse(
   execSync('npx expo config --type introspect --json', {
@@ -18,7 +21,7 @@ const { infoPlist, entitlements } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const [application] = manifest.application;
 const promptKeys = Object.keys(infoPlist)
-  .filter((key) => key.endsWith('UsageDescription'))
+  .filter((key) => key.endsWith('UsageDescription') && key !== DEBUG_PROMPT_KEY)
   .sort();
 
 test('iOS asks only for the camera and for location while in use', () => {
