@@ -14,7 +14,7 @@ export function BrandHeader({ compact }) {
         Tenlo
       </Text>
       {!compact && (
-        <Text centered style={styles.tagline}>
+        <Text centered maxFontSizeMultiplier={1.3} style={styles.tagline}>
           {t('auth.welcome.tagline')}
         </Text>
       )}

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { DetailRow, ListRow, Panel, Skeleton, SkeletonBlock, SkeletonRow, Tag } from '../common';
+import {
+  DetailRow,
+  ListRow,
+  Panel,
+  Skeleton,
+  SkeletonDetailRow,
+  SkeletonRow,
+  Tag,
+} from '../common';
 
 export function InvitationPanel({ invitation: { companyName, email, roleName } }) {
   const { t } = useTranslation();
@@ -24,31 +30,13 @@ export function InvitationPanel({ invitation: { companyName, email, roleName } }
 }
 
 export function InvitationSkeleton() {
-  const detailRow = (
-    <View style={styles.detailRow}>
-      <SkeletonBlock style={styles.label} />
-      <SkeletonBlock style={styles.value} />
-    </View>
-  );
   return (
     <Skeleton>
       <Panel dividers="text">
         <SkeletonRow />
-        {detailRow}
-        {detailRow}
+        <SkeletonDetailRow />
+        <SkeletonDetailRow />
       </Panel>
     </Skeleton>
   );
 }
-
-const styles = StyleSheet.create({
-  detailRow: {
-    height: 45,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: sizes.rowPadding,
-  },
-  label: { width: '18%' },
-  value: { width: '45%' },
-});

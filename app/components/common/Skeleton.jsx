@@ -39,16 +39,27 @@ export function SkeletonBlock({ style }) {
 }
 
 /** Has the geometry of a ListRow. `children` stand for its trailing element. */
-export function SkeletonRow({ children }) {
+export function SkeletonRow({ hasTile = true, children }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <SkeletonBlock style={styles.tile} />
+      {hasTile && <SkeletonBlock style={styles.tile} />}
       <View style={styles.lines}>
         <SkeletonBlock style={styles.title} />
         <SkeletonBlock style={styles.subtitle} />
       </View>
       {children}
+    </View>
+  );
+}
+
+/** Has the geometry of a DetailRow. */
+export function SkeletonDetailRow() {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.detailRow]}>
+      <SkeletonBlock style={styles.label} />
+      <SkeletonBlock style={styles.value} />
     </View>
   );
 }
@@ -63,6 +74,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacingScale.md,
   },
   tile: { width: sizes.tile, height: sizes.tile, borderRadius: radii.tile },
+  detailRow: { height: 45, justifyContent: 'space-between' },
+  label: { width: '25%' },
+  value: { width: '40%' },
   lines: { flex: 1, gap: spacingScale.sm },
   title: { width: '50%' },
   subtitle: { width: '75%', height: 10 },

@@ -13,7 +13,14 @@ export function TopBar({ title, onBack, action }) {
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
       </View>
       {title && (
-        <Text role="heading" variant="subheading" centered numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="subheading"
+          centered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}
