@@ -1,10 +1,10 @@
-import compress from '@fastify/compress';
 import { registerActivationCodeRoutes } from './agent/activationCodeRoutes.js';
 import { createAppGuards } from './auth/actorService.js';
 import { registerAuthRoutes } from './auth/authRoutes.js';
 import { registerCommandRoutes } from './commands/commandRoutes.js';
 import { registerDeviceRoutes } from './devices/deviceRoutes.js';
 import { registerFaceRoutes } from './face/faceRoutes.js';
+import { registerCompression } from './http/compression.js';
 import { registerHealthRoutes } from './http/healthRoutes.js';
 import { enforceRouteAccess } from './http/routeAccess.js';
 import { registerSecurityHeaders } from './http/securityHeaders.js';
@@ -20,7 +20,7 @@ import { registerUserRoutes } from './users/userRoutes.js';
 export async function registerAppApi(server, { context }) {
   registerSecurityHeaders(server);
   enforceRouteAccess(server, createAppGuards(context));
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerCompression(server);
 
   server.register(registerHealthRoutes, { context });
   server.register(registerPageRoutes, { context });

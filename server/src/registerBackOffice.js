@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import { ApiError } from '@tenlo/domain/errors';
 import { readSessionCookie, registerCookieSupport } from './administrators/sessionCookie.js';
 import { registerSessionRoutes } from './administrators/sessionRoutes.js';
@@ -13,6 +12,7 @@ import { registerCommandRoutes } from './commands/commandRoutes.js';
 import { registerDeletionRequestRoutes } from './deletionRequests/deletionRequestRoutes.js';
 import { registerDeviceAdminRoutes } from './devices/deviceAdminRoutes.js';
 import { registerEmployeeRoutes } from './employees/employeeRoutes.js';
+import { registerCompression } from './http/compression.js';
 import { enforceRouteAccess } from './http/routeAccess.js';
 import { registerSecurityHeaders } from './http/securityHeaders.js';
 import { registerInvitationAdminRoutes } from './invitations/invitationAdminRoutes.js';
@@ -25,7 +25,7 @@ import { registerStoreAdminRoutes } from './stores/storeAdminRoutes.js';
 /** The administrators' web app under /admin, and its API under /admin/api. */
 export async function registerBackOffice(server, { context }) {
   registerSecurityHeaders(server);
-  await server.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerCompression(server);
 
   server.register(registerBackOfficeApi, { context, prefix: '/admin/api' });
   server.register(registerBackOfficePages, {

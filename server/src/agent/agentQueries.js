@@ -40,13 +40,16 @@ export function findAgentState(executor, tokenHash, now) {
   return executor.queryRow(FIND_AGENT_STATE, [tokenHash, now]);
 }
 
+const LOCK_DEVICE_BY_TOKEN = {
+  name: 'lock_device_by_token',
+  text: `
+    SELECT id, company_id, status FROM devices
+    WHERE id = (SELECT device_id FROM device_agents WHERE token_hash = $1)
+    FOR NO KEY UPDATE`,
+};
+
 export function lockDeviceByToken(transaction, tokenHash) {
-  return transaction.queryRow(
-    `SELECT id, company_id, status FROM devices
-     WHERE id = (SELECT device_id FROM device_agents WHERE token_hash = $1)
-     FOR NO KEY UPDATE`,
-    [tokenHash],
-  );
+  return transaction.queryRow(LOCK_DEVICE_BY_TOKEN, [tokenHash]);
 }
 
 export function insertAgent(executor, deviceId) {
@@ -82,11 +85,26 @@ export function updateAgentToken(executor, deviceId, tokenHash) {
   ]);
 }
 
+const NOTIFY_AGENT = {
+  name: 'notify_agent',
+  text: `
+    SELECT pg_notify($1, encode(token_hash, 'hex')) FROM device_agents
+    WHERE device_id = $2 AND token_hash IS NOT NULL`,
+};
+
 /** Wakes the device's long poll on any instance, once `transaction` commits. */
 export function notifyAgent(transaction, deviceId) {
-  return transaction.execute(
-    `SELECT pg_notify($1, encode(token_hash, 'hex')) FROM device_agents
-     WHERE device_id = $2 AND token_hash IS NOT NULL`,
-    [AGENT_CHANNEL, deviceId],
+  return transaction.execute(NOTIFY_AGENT, [AGENT_CHANNEL, deviceId]);
+}
+
+/** The `keys`, hexadecimal token hashes, whose agent has a command, is released or was detached. */
+export function selectKeysToWake(executor, keys, now) {
+  return executor.queryRows(
+    `SELECT key FROM unnest($1::text[]) AS key
+     LEFT JOIN device_agents a ON a.token_hash = decode(key, 'hex')
+     WHERE a.managing_company_id IS NULL
+        OR EXISTS (SELECT FROM commands
+                   WHERE device_id = a.device_id AND state = 'pending' AND expires_at > $2)`,
+    [keys, now],
   );
 }

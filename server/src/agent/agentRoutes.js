@@ -8,7 +8,7 @@ import {
   agentStateSchema,
   checkInRequestSchema,
 } from './agentSchemas.js';
-import { handleCheckIn } from './checkInService.js';
+import { handleCheckIn, wakeMissedPolls } from './checkInService.js';
 import { createLongPolls } from './createLongPolls.js';
 
 export async function registerAgentRoutes(server, { context }) {
@@ -20,7 +20,7 @@ export async function registerAgentRoutes(server, { context }) {
   const longPolls = createLongPolls();
   const listener = await context.database.listen(AGENT_CHANNEL, {
     onNotification: longPolls.wake,
-    onConnect: longPolls.wakeAll,
+    onConnect: () => wakeMissedPolls(context, longPolls),
   });
   server.addHook('preClose', async () => longPolls.close());
   server.addHook('onClose', async () => listener.close());
@@ -43,6 +43,14 @@ export async function registerAgentRoutes(server, { context }) {
       body: checkInRequestSchema,
       response: { 200: agentStateSchema },
     },
-    handler: ({ actor, body }) => handleCheckIn(context, longPolls, actor.tokenHash, body),
+    handler({ actor: { tokenHash }, body }, reply) {
+      function openPoll(timeoutMs) {
+        const poll = longPolls.open(tokenHash.toString('hex'), timeoutMs);
+        // Frees the poll of a phone that disconnects.
+        reply.raw.once('close', () => poll.end(false));
+        return poll;
+      }
+      return handleCheckIn(context, tokenHash, body, openPoll);
+    },
   });
 }

@@ -1,13 +1,18 @@
 import { SECOND_MS } from '@tenlo/domain/durations';
 import { recordCommandResults } from '../commands/commandResultService.js';
 import { createUnauthenticatedError } from '../http/routeAccess.js';
-import { findAgentState, lockDeviceByToken, updateCheckIn } from './agentQueries.js';
+import {
+  findAgentState,
+  lockDeviceByToken,
+  selectKeysToWake,
+  updateCheckIn,
+} from './agentQueries.js';
 
 export async function handleCheckIn(
   context,
-  longPolls,
   tokenHash,
   { commandResults, timeoutSeconds },
+  openPoll,
 ) {
   if (commandResults.length > 0) return reportResults(context, tokenHash, commandResults);
 
@@ -15,7 +20,7 @@ export async function handleCheckIn(
   if (timeoutSeconds === 0) return recordCheckIn(database, tokenHash, clock.now());
 
   // Opened before the read, so a command that commits in between still wakes this request.
-  const poll = longPolls.open(tokenHash.toString('hex'), timeoutSeconds * SECOND_MS);
+  const poll = openPoll(timeoutSeconds * SECOND_MS);
   try {
     const state = await recordCheckIn(database, tokenHash, clock.now());
     if (state.commands.length > 0 || state.status === 'released') return state;
@@ -25,6 +30,13 @@ export async function handleCheckIn(
   } finally {
     poll.end(false);
   }
+}
+
+/** Makes up for lost notifications with one query, so that the other polls stay held. */
+export async function wakeMissedPolls({ database, clock }, longPolls) {
+  const keys = longPolls.listKeys();
+  if (keys.length === 0) return;
+  for (const { key } of await selectKeysToWake(database, keys, clock.now())) longPolls.wake(key);
 }
 
 function reportResults({ database, clock }, tokenHash, commandResults) {

@@ -3,10 +3,6 @@ export function createLongPolls() {
   const pollsByKey = new Map();
   let isClosed = false;
 
-  function endAll(isWoken) {
-    for (const polls of pollsByKey.values()) polls.forEach((poll) => poll.end(isWoken));
-  }
-
   return {
     /** `result` resolves to true when `key` is woken, and to false on timeout or shutdown. */
     open(key, timeoutMs) {
@@ -26,11 +22,11 @@ export function createLongPolls() {
 
     wake: (key) => pollsByKey.get(key)?.forEach((poll) => poll.end(true)),
 
-    wakeAll: () => endAll(true),
+    listKeys: () => [...pollsByKey.keys()],
 
     close() {
       isClosed = true;
-      endAll(false);
+      for (const polls of pollsByKey.values()) polls.forEach((poll) => poll.end(false));
     },
   };
 }

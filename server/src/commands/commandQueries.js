@@ -4,15 +4,27 @@ const COMMAND_COLUMNS = `
   issued_by, (SELECT name FROM users WHERE users.id = issued_by) AS issued_by_name,
   issued_at, expires_at, completed_at`;
 
+const INSERT_COMMAND = {
+  name: 'insert_command',
+  text: `
+    INSERT INTO commands
+      (issued_at, company_id, device_id, type, text, issued_by, idempotency_key, expires_at)
+    VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+    RETURNING ${COMMAND_COLUMNS}`,
+};
+
 export function insertCommand(executor, device, command, now) {
   const { type, text, issuedBy, idempotencyKey, expiresAt } = command;
-  return executor.queryRow(
-    `INSERT INTO commands
-       (issued_at, company_id, device_id, type, text, issued_by, idempotency_key, expires_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
-     RETURNING ${COMMAND_COLUMNS}`,
-    [now, device.companyId, device.id, type, text, issuedBy, idempotencyKey, expiresAt],
-  );
+  return executor.queryRow(INSERT_COMMAND, [
+    now,
+    device.companyId,
+    device.id,
+    type,
+    text,
+    issuedBy,
+    idempotencyKey,
+    expiresAt,
+  ]);
 }
 
 export function findCommand(executor, device, commandId, now) {
@@ -22,12 +34,21 @@ export function findCommand(executor, device, commandId, now) {
   );
 }
 
+const FIND_COMMAND_BY_IDEMPOTENCY_KEY = {
+  name: 'find_command_by_idempotency_key',
+  text: `
+    SELECT ${COMMAND_COLUMNS} FROM commands
+    WHERE company_id = $2 AND device_id = $3 AND issued_by = $4 AND idempotency_key = $5`,
+};
+
 export function findCommandByIdempotencyKey(executor, device, { issuedBy, idempotencyKey }, now) {
-  return executor.queryRow(
-    `SELECT ${COMMAND_COLUMNS} FROM commands
-     WHERE company_id = $2 AND device_id = $3 AND issued_by = $4 AND idempotency_key = $5`,
-    [now, device.companyId, device.id, issuedBy, idempotencyKey],
-  );
+  return executor.queryRow(FIND_COMMAND_BY_IDEMPOTENCY_KEY, [
+    now,
+    device.companyId,
+    device.id,
+    issuedBy,
+    idempotencyKey,
+  ]);
 }
 
 export function selectCommands(executor, device, { cursor = [null], limit }, now) {

@@ -29,7 +29,9 @@ export function issueCommand(context, actor, deviceId, { type, text, idempotency
     }
 
     assertCommandAllowed(device, type);
-    await expireOverdueCommands(transaction, device, now);
+    if (device.lastStatusCommand?.state === 'expired') {
+      await expireOverdueCommands(transaction, device, now);
+    }
     const expiresAt = getExpiry(now, LIFETIMES_MS.command);
     const command = await insertCommand(transaction, device, { ...input, expiresAt }, now);
     await recordCommandEvent(transaction, actor, { action: 'command.issued', command, at: now });

@@ -4,7 +4,8 @@ const RECONNECT_DELAY_MS = 500;
 
 /**
  * Keeps one connection listening on `channel`, and reconnects when it is lost. Notifications sent
- * in between are gone, so `onConnect` runs after each connection to let the caller catch up.
+ * in between are gone, so `onConnect` runs after each connection to let the caller catch up. When
+ * it rejects, the listener reconnects and runs it again.
  */
 export async function createListener({
   connectionOptions,
@@ -32,7 +33,7 @@ export async function createListener({
     try {
       await connection.connect();
       await connection.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
-      onConnect();
+      await onConnect();
     } catch (error) {
       logError(error);
       await connection.end();

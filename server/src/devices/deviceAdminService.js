@@ -7,7 +7,7 @@ import { readInBatches } from '../csv/readInBatches.js';
 import { buildPage } from '../http/pagination.js';
 import { loadStores } from '../stores/storeAdminService.js';
 import { updateCustomerRef, updateDeviceStore } from './deviceAdminQueries.js';
-import { getDeviceSortKey, selectDevices } from './deviceListQueries.js';
+import { getDeviceSortKey, selectDeviceSummaries, selectDevices } from './deviceListQueries.js';
 import { changeDevice, loadDevice } from './deviceService.js';
 
 export async function listCompanyDevices({ database, clock }, actor, filter) {
@@ -21,7 +21,7 @@ export async function exportDevices({ database, clock }, actor, filter) {
   const now = clock.now();
   await recordCompanyEvent(database, actor, { action: 'export.devices', at: now });
   return readInBatches(
-    (page) => selectDevices(database, actor.companyId, { ...filter, ...page }, now),
+    (page) => selectDeviceSummaries(database, actor.companyId, { ...filter, ...page }, now),
     getDeviceSortKey,
   );
 }
