@@ -58,7 +58,7 @@ test('employees', async ({ page, server, openPage, captureState }) => {
 
 test('back office access', async ({ page, server, captureState }) => {
   await signInWithNewPasskey(page, server);
-  await chooseMenuItem(page, /Ana Ruiz/, 'My account and passkeys');
+  await chooseMenuItem(page, /Ana Ruiz/, 'My account');
   await captureState('11-administrator', 'Passkey created');
   await clickButton(page, 'Remove passkey');
   await captureState('12-remove-passkey', 'Remove this passkey?');

@@ -34,8 +34,13 @@ test('overview', async ({ page, server, openPage, captureState }) => {
   await applyLongNames(server, DEMO_DEVICES.active);
   await page.reload();
   await captureState('07-overview-large-counts', 'Recently enrolled');
-  await page.getByRole('row').last().scrollIntoViewIfNeeded();
-  await captureState('08-overview-recent-devices', 'Recently enrolled');
+
+  const { database } = server.context;
+  await database.execute('DELETE FROM refused_tacs');
+  await database.execute('DELETE FROM deletion_requests');
+  await database.execute('UPDATE invitations SET delivered_at = created_at');
+  await page.reload();
+  await captureState('08-overview-short-attention-list', 'Recently enrolled');
 
   await openPage('/', await signInToNewCompany(server));
   await captureState('09-setup-checklist', '0 of 3 done');

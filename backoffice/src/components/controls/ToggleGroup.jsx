@@ -5,13 +5,13 @@ import styles from './ToggleGroup.module.css';
  * One choice among `options` (`{ value, label }`). `variant` is `chips` or `segments`.
  * Arrow keys move the focus without selecting, so passing over an option saves nothing.
  */
-export function ToggleGroup({ variant, label, options, value, onChange, disabled }) {
+export function ToggleGroup({ variant, label, options, value, onChange }) {
   return (
     <TogglePrimitive.Root
       type="single"
       className={styles[variant]}
       aria-label={label}
-      disabled={disabled}
+
       value={value}
       onValueChange={(nextValue) => nextValue && onChange(nextValue)}
     >

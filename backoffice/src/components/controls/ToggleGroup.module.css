@@ -4,11 +4,6 @@
   font: var(--font-label);
   overflow-wrap: anywhere;
 
-  &:disabled {
-    opacity: 0.6;
-    cursor: not-allowed;
-  }
-
   @media (pointer: coarse) {
     min-height: var(--control-height);
   }

@@ -9,7 +9,7 @@ export function DetailRow({ label, action, children }) {
     <div className={styles.row}>
       <dt>{label}</dt>
       <dd>
-        <span>{children}</span>
+        <div>{children}</div>
         {action}
       </dd>
     </div>

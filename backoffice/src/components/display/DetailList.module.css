@@ -20,6 +20,10 @@
     overflow-wrap: anywhere;
   }
 
+  p + p {
+    margin-top: 6px;
+  }
+
   button {
     margin: -12px -10px -12px 0;
   }

@@ -4,10 +4,12 @@
 
 .multiColumnList {
   composes: list;
+  flex: 1;
+  grid-auto-rows: minmax(min-content, 68px);
   grid-template-columns: repeat(auto-fit, minmax(min(100%, max(350px, 50%)), 1fr));
 
   /* Completes the line above a last row that has one item. */
-  .row {
+  .row:not(:last-child) {
     box-shadow: 0 1px var(--hairline);
   }
 }

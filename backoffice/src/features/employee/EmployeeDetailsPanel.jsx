@@ -3,7 +3,7 @@ import { Link } from 'react-router';
 import { DetailList, DetailRow } from '../../components/display/DetailList';
 import { Panel } from '../../components/display/Panel';
 import { useFormatters } from '../../localization/useFormatters';
-import { StoreNames } from '../stores/StoreNames';
+import { StoreNameList } from '../stores/StoreNames';
 
 export function EmployeeDetailsPanel({ employee }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function EmployeeDetailsPanel({ employee }) {
         {employee.email && <DetailRow label={t('common.email')}>{employee.email}</DetailRow>}
         <DetailRow label={t('roles.role')}>{t(`roles.names.${employee.roleName}`)}</DetailRow>
         <DetailRow label={t('stores.title')}>
-          <StoreNames stores={employee.stores} maxNameCount={5} />
+          <StoreNameList stores={employee.stores} />
         </DetailRow>
         <DetailRow label={t('employee.createdAt')}>{formatDate(employee.createdAt)}</DetailRow>
       </DetailList>

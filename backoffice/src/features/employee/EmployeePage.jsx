@@ -37,30 +37,11 @@ export function EmployeePage() {
         isEditable && <EmployeeActions employee={employee} openDialog={openEmployeeDialog} />
       }
     >
-      {!isEditable && (
-        <Notice
-          tone="warning"
-          title={t('employee.deletionRequested.title')}
-          message={t('employee.deletionRequested.message')}
-        >
-          <Button as={Link} to="/deletion-requests">
-            {t('employee.deletionRequested.action')}
-          </Button>
-        </Notice>
+      {isEditable ? (
+        <AccountPanels employee={employee} openDialog={openEmployeeDialog} />
+      ) : (
+        <ClosedAccountPanels employee={employee} />
       )}
-      <PageColumns
-        aside={
-          <>
-            <EmployeeDetailsPanel employee={employee} />
-            {isEditable && <FacePanel employee={employee} openDialog={openEmployeeDialog} />}
-          </>
-        }
-      >
-        <PermissionsPanel employee={employee} isEditable={isEditable} />
-        {employee.roleName === 'admin' && employee.status === 'active' && (
-          <PasskeysPanel employee={employee} openDialog={openEmployeeDialog} />
-        )}
-      </PageColumns>
       {dialog}
     </Page>
   );
@@ -76,9 +57,46 @@ function EmployeeActions({ employee, openDialog }) {
       <Button icon={icon} onClick={() => openDialog(AccountStatusDialog, { status, icon })}>
         {t(`employee.statusChanges.${status}.action`)}
       </Button>
-      <Button variant="primary" icon={createOutline} onClick={() => openDialog(AssignmentDialog)}>
+      <Button icon={createOutline} onClick={() => openDialog(AssignmentDialog)}>
         {t('employee.assignment.title')}
       </Button>
+    </>
+  );
+}
+
+function AccountPanels({ employee, openDialog }) {
+  const hasBackOfficeAccess = employee.roleName === 'admin' && employee.status === 'active';
+
+  return (
+    <PageColumns
+      aside={
+        <>
+          <EmployeeDetailsPanel employee={employee} />
+          <FacePanel employee={employee} openDialog={openDialog} />
+        </>
+      }
+    >
+      <PermissionsPanel employee={employee} />
+      {hasBackOfficeAccess && <PasskeysPanel employee={employee} openDialog={openDialog} />}
+    </PageColumns>
+  );
+}
+
+function ClosedAccountPanels({ employee }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Notice
+        tone="warning"
+        title={t('employee.deletionRequested.title')}
+        message={t('employee.deletionRequested.message')}
+      >
+        <Button as={Link} to="/deletion-requests">
+          {t('employee.deletionRequested.action')}
+        </Button>
+      </Notice>
+      <EmployeeDetailsPanel employee={employee} />
     </>
   );
 }

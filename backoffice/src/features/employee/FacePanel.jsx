@@ -34,7 +34,11 @@ export function FacePanel({ employee, openDialog }) {
         />
       )}
       {operation && (
-        <Button icon={scanOutline} onClick={() => openDialog(FaceDialog, { operation })}>
+        <Button
+          variant={faceStatus === 'approval_pending' ? 'primary' : 'secondary'}
+          icon={scanOutline}
+          onClick={() => openDialog(FaceDialog, { operation })}
+        >
           {t(`employee.face.operations.${operation}.action`)}
         </Button>
       )}

@@ -11,7 +11,7 @@ import { updateEmployee } from './updateEmployee';
 const OVERRIDES_BY_SETTING = { inherit: undefined, allow: true, deny: false };
 const SETTINGS = Object.keys(OVERRIDES_BY_SETTING);
 
-export function PermissionsPanel({ employee, isEditable }) {
+export function PermissionsPanel({ employee }) {
   const { t } = useTranslation();
   // Each request replaces all overrides, so requests run in order and build on the pending one.
   const write = useInlineWrite({
@@ -33,7 +33,7 @@ export function PermissionsPanel({ employee, isEditable }) {
             permission={permission}
             isGranted={employee.permissions.includes(permission)}
             override={overrides[permission]}
-            disabled={!isEditable}
+
             onChange={(override) => write.mutate({ ...overrides, [permission]: override })}
           />
         ))}
@@ -42,7 +42,7 @@ export function PermissionsPanel({ employee, isEditable }) {
   );
 }
 
-function PermissionRow({ permission, isGranted, override, disabled, onChange }) {
+function PermissionRow({ permission, isGranted, override, onChange }) {
   const { t } = useTranslation();
   const name = t(`roles.permissions.${permission}.name`);
 
@@ -57,7 +57,7 @@ function PermissionRow({ permission, isGranted, override, disabled, onChange }) 
       <ToggleGroup
         variant="segments"
         label={name}
-        disabled={disabled}
+
         options={SETTINGS.map((value) => ({
           value,
           label: t(`employee.permissions.settings.${value}`),

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { fingerPrintOutline, keyOutline, unlinkOutline } from 'ionicons/icons';
+import { fingerPrintOutline, unlinkOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Link, Navigate, useLocation } from 'react-router';
 import { sendRequest } from '../../api/sendRequest';
@@ -8,6 +8,7 @@ import { Avatar } from '../../components/display/Avatar';
 import { SummaryCard } from '../../components/display/Summary';
 import { ErrorNotice } from '../../components/feedback/Notice';
 import { SplashScreen, StandalonePage } from '../../components/layout/StandalonePage';
+import { PasskeyButton } from './PasskeyButton';
 import { LoadErrorPage } from './SessionGate';
 import { usePasskeySetup } from './usePasskeySignIn';
 
@@ -40,14 +41,7 @@ export function PasskeySetupPage() {
     >
       <SummaryCard leading={<Avatar name={name} />} title={name} detail={email} />
       <ErrorNotice error={setup.error} />
-      <Button
-        variant="primary"
-        icon={keyOutline}
-        isBusy={setup.isPending}
-        onClick={() => setup.mutate()}
-      >
-        {t('session.setup.submit')}
-      </Button>
+      <PasskeyButton mutation={setup}>{t('session.setup.submit')}</PasskeyButton>
       {setup.error?.reason === 'passkey_exists' && (
         <Button as={Link} to="/">
           {t('session.setup.goToSignIn')}

@@ -1,8 +1,9 @@
-import { keyOutline, timeOutline } from 'ionicons/icons';
+import { timeOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Dialog, DialogActions } from '../../components/dialogs/Dialog';
 import { ErrorNotice } from '../../components/feedback/Notice';
+import { PasskeyButton } from './PasskeyButton';
 import { usePasskeySignIn } from './usePasskeySignIn';
 import { useClearSession } from './useSession';
 
@@ -22,15 +23,9 @@ export function SessionExpiredDialog() {
       <ErrorNotice error={signIn.error} />
       <DialogActions>
         <Button onClick={clearSession}>{t('session.signOut')}</Button>
-        <Button
-          autoFocus
-          variant="primary"
-          icon={keyOutline}
-          isBusy={signIn.isPending}
-          onClick={() => signIn.mutate()}
-        >
+        <PasskeyButton autoFocus mutation={signIn}>
           {t('session.signIn.submit')}
-        </Button>
+        </PasskeyButton>
       </DialogActions>
     </Dialog>
   );

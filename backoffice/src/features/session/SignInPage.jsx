@@ -1,8 +1,8 @@
-import { fingerPrintOutline, keyOutline } from 'ionicons/icons';
+import { fingerPrintOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/controls/Button';
 import { ErrorNotice } from '../../components/feedback/Notice';
 import { StandalonePage } from '../../components/layout/StandalonePage';
+import { PasskeyButton } from './PasskeyButton';
 import { usePasskeySignIn } from './usePasskeySignIn';
 
 export function SignInPage() {
@@ -17,14 +17,7 @@ export function SignInPage() {
       footnote={t('session.signIn.footnote')}
     >
       <ErrorNotice error={signIn.error} />
-      <Button
-        variant="primary"
-        icon={keyOutline}
-        isBusy={signIn.isPending}
-        onClick={() => signIn.mutate()}
-      >
-        {t('session.signIn.submit')}
-      </Button>
+      <PasskeyButton mutation={signIn}>{t('session.signIn.submit')}</PasskeyButton>
     </StandalonePage>
   );
 }
