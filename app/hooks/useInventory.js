@@ -58,7 +58,7 @@ export function useInventory({ status, searchText }) {
   const totalCount = sumCounts(cache?.statusCounts);
   const cachedCount = cache?.devices.length ?? 0;
 
-  function refresh() {
+  function refreshList() {
     // A refetch reads every loaded page again, one after another.
     queryClient.setQueryData(deviceKeys.list(filter), keepFirstPage, {
       updatedAt: query.dataUpdatedAt,
@@ -82,7 +82,7 @@ export function useInventory({ status, searchText }) {
     hasMore: query.hasNextPage && !error,
     error,
     pageError,
-    refresh,
+    refresh: refreshList,
     loadMore,
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ErrorNotice, Notice, Screen, Spinner, TopBar } from '../components/common';
 import { ImeiScanner } from '../components/enroll/ImeiScanner';
+import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useDeviceLookup } from '../hooks/useDeviceLookup';
 
 export function DeviceScanScreen({ navigation }) {
@@ -10,6 +11,8 @@ export function DeviceScanScreen({ navigation }) {
   const lookup = useDeviceLookup(({ id: deviceId }) => {
     if (navigation.isFocused()) navigation.replace('DeviceDetail', { deviceId });
   });
+  const cameraPermission = useCameraPermission();
+  const showsHint = cameraPermission.status !== 'denied' && !lookup.missingImei && !lookup.error;
 
   return (
     <Screen header={<TopBar title={t('inventory.scan.title')} onBack={navigation.goBack} />}>
@@ -18,7 +21,7 @@ export function DeviceScanScreen({ navigation }) {
         deniedMessage={t('inventory.scan.denied')}
         style={styles.scanner}
       />
-      {!lookup.missingImei && !lookup.error && (
+      {showsHint && (
         <Notice
           title={lookup.isPending ? t('inventory.scan.searching') : t('inventory.scan.hint.title')}
           message={t('inventory.scan.hint.message')}

@@ -77,7 +77,7 @@ test('an expired lock', async ({ page, openAppAs, captureState }) => {
     page,
     findDemoDevice(({ commands }) => commands.some(({ state }) => state === 'expired')),
   );
-  await captureState('11-expired', 'was not online for 72 hours');
+  await captureState('11-expired', 'was offline for 72 hours');
 });
 
 test('a phone that is not connected', async ({ page, openAppAs, captureState }) => {

@@ -113,6 +113,7 @@ test('a device that Inventory has not loaded', async ({ page, openAppAs, capture
   const releaseDevice = await holdRequests(page, DETAIL_URL);
   await openAppAs('supervisor');
   await submitEnrollment(page, generateImei());
+  await pressButton(page, 'Enrollment confirmed');
   await captureState('19-skeleton', /^Device$/);
 
   releaseDevice();

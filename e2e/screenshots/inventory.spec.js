@@ -70,7 +70,7 @@ test('an error without a cache, then an empty store', async ({ page, openAppAs, 
   await captureState('12-no-devices', 'No devices yet');
 });
 
-test('row markers', async ({ server, openApp, captureState }) => {
+test('row markers and an empty filter', async ({ page, server, openApp, captureState }) => {
   const supervisor = await signInAs(server, 'supervisor');
   async function lockNewDevice(customerRef) {
     const device = await enrollDevice(supervisor, { customerRef });
@@ -91,6 +91,9 @@ test('row markers', async ({ server, openApp, captureState }) => {
 
   await openApp(supervisor);
   await captureState('13-row-markers', 'Lock did not arrive');
+
+  await selectStatusChip(page, 'Released');
+  await captureState('20-empty-filter', 'No released devices');
 });
 
 test('the cache', async ({ page, context, server, openAppAs, captureState }) => {

@@ -84,5 +84,5 @@ export async function confirmLock() {
 }
 
 export function waitForSheetToClose() {
-  return waitFor(() => expect(screen.queryAllByLabelText('Close')).toHaveLength(0));
+  return waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));
 }

@@ -9,7 +9,7 @@ import { Icon, Text, Touchable } from '../common';
 export function CommandButton({ type, disabled, isOffline, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isStacked } = useRowLayout();
+  const { hasTile, isStacked } = useRowLayout();
   const isMuted = disabled || isOffline;
 
   return (
@@ -25,7 +25,7 @@ export function CommandButton({ type, disabled, isOffline, onPress }) {
       ]}
     >
       <Icon name={COMMAND_ICONS[type]} size={22} color={isMuted ? 'hint' : 'brand'} />
-      <Text variant="label" color={isMuted ? 'hint' : 'strong'} style={styles.label}>
+      <Text variant={hasTile || isStacked ? 'label' : 'tag'} color={isMuted ? 'hint' : 'strong'}>
         {t(`commands.${type}.action`)}
       </Text>
     </Touchable>
@@ -45,5 +45,4 @@ const useStyles = createThemedStyles(({ colors, cardShadow }) => ({
   fullWidth: { width: '100%', flexDirection: 'row', gap: spacingScale.sm },
   raised: { ...cardShadow, backgroundColor: colors.card },
   muted: { backgroundColor: colors.page },
-  label: { fontSize: 13 },
 }));

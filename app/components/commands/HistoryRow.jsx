@@ -12,16 +12,17 @@ export function HistoryRow({ icon, authorName, time, text, ...rowProps }) {
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
   const { hasTile } = useRowLayout();
-  // No-break spaces move the whole timestamp to the next line when it does not fit.
-  const timestamp = formatDateTime(time).replaceAll(' ', '\u00a0');
 
   return (
     <View accessible>
-      <ListRow
-        icon={hasTile && icon}
-        subtitle={`${authorName ?? t('commands.history.deletedAuthor')} ·\u00a0${timestamp}`}
-        {...rowProps}
-      />
+      <ListRow icon={hasTile && icon} {...rowProps}>
+        <View style={styles.attribution}>
+          <Text variant="meta" color="body">
+            {authorName ?? t('commands.history.deletedAuthor')}
+          </Text>
+          <Text variant="meta">{formatDateTime(time)}</Text>
+        </View>
+      </ListRow>
       {text ? (
         <View style={[styles.bubble, hasTile && styles.indented]}>
           <Text variant="meta" color="strong">
@@ -34,6 +35,13 @@ export function HistoryRow({ icon, authorName, time, text, ...rowProps }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  attribution: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacingScale.sm,
+    marginTop: 2,
+  },
   bubble: {
     marginTop: -spacingScale.xs,
     marginRight: sizes.rowPadding,

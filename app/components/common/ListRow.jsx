@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacingScale.sm,
+    rowGap: 2,
   },
   title: { flexShrink: 1 },
 });

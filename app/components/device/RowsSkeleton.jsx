@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/tokens';
+import { useRowLayout } from '../../hooks/useRowLayout';
 import { Panel, SkeletonBlock, SkeletonRow } from '../common';
 
 /** Has the geometry of a card of `rowCount` rows with a tag. It belongs inside a Skeleton. */
 export function RowsSkeleton({ rowCount }) {
+  const { hasTile, dividerInset } = useRowLayout();
   return (
-    <Panel dividers="tile">
+    <Panel dividers={dividerInset}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <SkeletonRow key={index}>
+        <SkeletonRow key={index} hasTile={hasTile}>
           <SkeletonBlock style={styles.tag} />
         </SkeletonRow>
       ))}

@@ -59,6 +59,7 @@ const DeviceRowContent = memo(function DeviceRowContent(props) {
     <ListRow
       aria-label={undefined}
       title={name}
+      numberOfLines={2}
       {...(hasTile ? { icon: 'phone-portrait-outline', trailing: tag } : { tag, trailing: null })}
       onPress={() => onPress(id)}
     >
