@@ -14,11 +14,14 @@ export function HomeTabs({ navigation }) {
   const { permissions } = useSession();
   const { isVerificationRequired } = useVerification();
 
-  // The step is pushed over the current screens, which stay mounted with their typed input.
+  // The step is pushed over the current screens, which stay mounted with their typed input. It
+  // comes back if something, such as a pressed toast, navigates to the tabs before it is passed.
   useEffect(() => {
-    if (!isVerificationRequired) return;
+    if (!isVerificationRequired) return undefined;
+    const presentStep = () => navigation.navigate('Verification');
     Keyboard.dismiss();
-    navigation.navigate('Verification');
+    presentStep();
+    return navigation.addListener('focus', presentStep);
   }, [isVerificationRequired, navigation]);
 
   return (

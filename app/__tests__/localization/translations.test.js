@@ -18,7 +18,7 @@ const SOURCE_DIRECTORIES = [
 ];
 const PLURAL_SUFFIX = /_(one|many|other)$/;
 // A quoted key, or a template literal with placeholders, that starts with a translation file's name.
-const KEY_LITERAL = new RegExp(`['\`]((?:${Object.keys(en).join('|')})\\.[^'\`]+)['\`]`, 'g');
+const KEY_LITERAL = new RegExp(`(['\`])((?:${Object.keys(en).join('|')})\\..+?)\\1`, 'g');
 
 function readSources(directoryName) {
   const directory = path.join(__dirname, '../..', directoryName);
@@ -46,7 +46,7 @@ function mapPlaceholders(tree) {
 const source = SOURCE_DIRECTORIES.flatMap(readSources).join('\n');
 const definedKeys = listEntries(en).map(([key]) => key.replace(PLURAL_SUFFIX, ''));
 const usedKeyPatterns = [...source.matchAll(KEY_LITERAL)].map(
-  ([, literal]) => new RegExp(`^${literal.replace(/\${.+?}/g, '\\w+').replaceAll('.', '\\.')}$`),
+  ([, , literal]) => new RegExp(`^${literal.replace(/\${.+?}/g, '\\w+').replaceAll('.', '\\.')}$`),
 );
 
 test('Spanish and English have the same keys and placeholders', () => {
