@@ -1,4 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
 
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -32,9 +33,12 @@ CREATE UNIQUE INDEX one_managed_device_per_imei ON devices (imei)
 CREATE UNIQUE INDEX one_device_per_draft ON devices (enrolled_by, draft_id) WHERE status <> 'rejected';
 CREATE INDEX devices_by_imei ON devices (imei);
 CREATE INDEX devices_by_release ON devices (company_id, released_at) WHERE released_at IS NOT NULL;
-CREATE INDEX devices_by_search_text ON devices USING gin (search_text gin_trgm_ops);
+-- Every search reads the whole pending list, so its limit (in kB) is far below the default.
+CREATE INDEX devices_by_search_text ON devices USING gin (store_id, search_text gin_trgm_ops)
+  WITH (gin_pending_list_limit = 256);
 
--- These two hold every column that a list filters by, so a search scans them without the table.
+-- These two hold every column that a list filters by, so a search that is too short or too common
+-- for the trigram index scans them without the table.
 CREATE INDEX devices_by_store ON devices (store_id, enrolled_at, id)
   INCLUDE (company_id, enrollment_expires_at, search_text, status);
 CREATE INDEX devices_by_company ON devices (company_id, enrolled_at, id)

@@ -30,9 +30,7 @@ function queryPage(executor, deviceSelect, filter, now) {
 }
 
 /** Reads only the columns that the indexes devices_by_store and devices_by_company hold. */
-function buildIdSelect({ storeId, condition }) {
-  // Scanning one store is faster than the trigram index of every store, which cannot serve this collation.
-  const searchText = storeId ? 'search_text COLLATE "C"' : 'search_text';
+function buildIdSelect({ condition }) {
   return `
     SELECT id FROM devices
     WHERE company_id = $2 AND ($3::uuid IS NULL OR store_id = $3)
@@ -40,8 +38,8 @@ function buildIdSelect({ storeId, condition }) {
       AND ($4::text IS NULL OR (status = $4 AND $4 <> 'enrolling')
            OR (status = 'enrolling' AND $4 IN ('enrolling', 'rejected')
                AND get_device_status(status, enrollment_expires_at, $1) = $4))
-      AND ($5::text IS NULL OR ${searchText} LIKE $5
-           OR (${searchText} LIKE $6 AND left(search_text, ${IMEI_LENGTH}) LIKE $6))
+      AND ($5::text IS NULL OR search_text LIKE $5
+           OR (search_text LIKE $6 AND left(search_text, ${IMEI_LENGTH}) LIKE $6))
       AND ($7::timestamptz IS NULL OR (enrolled_at, id) < ($7, $8::uuid))
       AND ${condition ? `id IN (${DEVICE_IDS_BY_CONDITION[condition]})` : 'true'}
     ORDER BY enrolled_at DESC, id DESC

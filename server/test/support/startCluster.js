@@ -7,13 +7,14 @@ import { startTestServer } from '@tenlo/dev/testing/startTestServer.js';
  * Runs `instanceCount` production processes on one database and photo directory. `devServer`
  * shares both, so the accounts that a test creates there are valid on every instance.
  */
-export async function startCluster(instanceCount) {
+export async function startCluster(instanceCount, otherVariables) {
   const devServer = await startTestServer();
   const smtpServer = await startSmtpServer();
   const variables = {
     DATABASE_URL: devServer.databaseUrl,
     PHOTO_DIRECTORY: devServer.photoDirectory,
     SMTP_URL: smtpServer.url,
+    ...otherVariables,
   };
   const instances = await Promise.all(
     Array.from({ length: instanceCount }, () => spawnProductionServer(variables)),
