@@ -3,9 +3,10 @@ import { IMEI_LENGTH, TAC_LENGTH, parseImei } from './imei.js';
 /** Every `reason` in the `errors` of an `invalid_rows` response. */
 export const IMPORT_ERROR_REASONS = [
   'not_csv', // A workbook or another binary file
-  'missing_header', // No row names the columns
+  'missing_header', // No row names `column` or any other required column
   'missing_column', // The header lacks `column`
   'duplicate_column', // The header has `column` twice
+  'ambiguous_column', // An IMEI under a header such as "Replacement IMEI"
   'no_rows',
   'too_many_rows', // More than LIMITS.csvRows
   'unclosed_quote',
@@ -26,7 +27,7 @@ const TEXT_MARKER = /^="(.*)"$|^'(.*)$/;
 const ZERO_DECIMALS = /[.,]00?$/;
 const GROUP_SEPARATORS = /[\s-]|[.,'’](?=\d{3})/g;
 // Scientific notation, or its six significant digits written out again.
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+?\d+$|^\d{6}0{9}$/i;
+const ROUNDED_NUMBER = /^\d[\d.,]*E\+?\d|^\d{6}0{9}\b/i;
 // The only TACs in use that start with a zero are those of reporting body 01.
 const ZERO_PREFIX = '01';
 
@@ -45,15 +46,14 @@ export function parseImeiCell(text) {
   if (digits.replace(/\D/g, '').length >= 2 * IMEI_LENGTH) return { error: 'invalid_imei' };
 
   const result = parseImei(digits);
-  if (result.imei) return result;
+  if (result.imei) return ROUNDED_NUMBER.test(result.imei) ? { error: 'rounded_number' } : result;
   return { error: result.error === 'checksum' ? 'imei_checksum' : 'invalid_imei' };
 }
 
 function readDigits(text, expectedLength) {
   const number = text.trim().replace(TEXT_MARKER, '$1$2');
   const digits = number.replace(ZERO_DECIMALS, '').replace(GROUP_SEPARATORS, '');
-  if (ROUNDED_NUMBER.test(number) || ROUNDED_NUMBER.test(digits))
-    return { error: 'rounded_number' };
+  if (ROUNDED_NUMBER.test(digits)) return { error: 'rounded_number' };
 
   const paddedDigits = `0${digits}`;
   const isZeroLost = paddedDigits.length === expectedLength && paddedDigits.startsWith(ZERO_PREFIX);

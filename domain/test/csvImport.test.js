@@ -43,6 +43,8 @@ for (const [text, error] of [
   ['3.50003E+14', 'rounded_number'],
   ['3,50003E+14', 'rounded_number'],
   ['350003000000000', 'rounded_number'],
+  ['350003000000000;;', 'rounded_number'],
+  ['IMEI: 350003000000000', 'rounded_number'],
   ['12345001234563', 'leading_zero_lost'],
   ['490154203237519', 'imei_checksum'],
   ['4901542032375181', 'invalid_imei'],

@@ -26,7 +26,10 @@ export function readTranslationKeys(locale) {
 /** One pattern per string literal in the source that is a key. A `${…}` matches any text. */
 export function readKeyPatterns() {
   const sections = new Set(readTranslationKeys('en').map((key) => key.split('.')[0]));
-  const keyLiteral = new RegExp(`['\`]((?:${[...sections].join('|')})\\.[^'\`]+)['\`](?!:)`, 'g');
+  const keyLiteral = new RegExp(
+    `['"\`]((?:${[...sections].join('|')})\\.[^'"\`]+)['"\`](?!:)`,
+    'g',
+  );
 
   return readdirSync(SOURCE_DIRECTORY, { recursive: true })
     .filter((fileName) => /\.jsx?$/.test(fileName))

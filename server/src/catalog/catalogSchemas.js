@@ -70,7 +70,15 @@ export const blocklistQuerySchema = createPageQuerySchema(cursorTimestampSchema,
 export const blocklistPageSchema = createPageSchema('entries', blocklistEntrySchema);
 
 export const importResultSchema = z
-  .object({ importedCount: z.number(), duplicateCount: z.number() })
+  .object({
+    importedCount: z.number(),
+    duplicateCount: z.number(),
+    conflictCount: z.number().optional().describe('Duplicates that are listed as another model'),
+    conflicts: z
+      .array(z.object({ line: z.number(), tac: z.string(), brand: z.string(), model: z.string() }))
+      .optional()
+      .describe('The first 1,000 of them, each with the model that it keeps'),
+  })
   .meta({ id: 'ImportResult' });
 
 export const templateQuerySchema = z.object({ locale: localeSchema.default('en') });

@@ -9,7 +9,8 @@ export const MODEL_COLUMNS = [
   {
     name: 'tac',
     labels: { en: 'TAC', es: 'TAC' },
-    headerPattern: /^((codigo|numero(de)?)?tacs?(code|number)?|typeallocationcode)$/,
+    headerPattern: /^((codigo|numero(de)?)?tacs?(code|number)?\d*|typeallocationcode)$/,
+    isRepeatable: true,
     parseCell: parseTac,
   },
   {
@@ -28,15 +29,25 @@ export const BLOCKLIST_COLUMNS = [
   {
     name: 'imei',
     labels: { en: 'IMEI', es: 'IMEI' },
-    // "nmero" is what remains of "Número" in a file that is not UTF-8.
-    headerPattern: /^((nu?mero|num|nro|no?|co?digo)(de)?)?imeis?(1|number|no)?$/,
+    headerPattern: /^((numero|num|nro|no?|codigo)(de)?)?imeis?(number|no|sim|slot|ranura)?\d?$/,
+    isRepeatable: true,
     parseCell: parseImeiCell,
   },
   {
     ...createTextColumn('note', NOTE_LENGTH),
     labels: { en: 'Note', es: 'Nota' },
-    headerPattern: /^(not[ea]s?|reason|comments?|motivo|razo?n|comentarios?|observacio?n(es)?)$/,
+    headerPattern: /^(not[ea]s?|reason|comments?|motivo|razon|comentarios?|observacion(es)?)$/,
     isOptional: true,
+  },
+  // Under any other header that mentions IMEI, an IMEI is neither blocked nor skipped silently:
+  // "Secondary IMEI" belongs on the list, and "Replacement IMEI" does not.
+  {
+    name: 'otherImei',
+    headerPattern: /imei/,
+    isOptional: true,
+    isRepeatable: true,
+    parseCell: (text) =>
+      parseImeiCell(text).error === 'invalid_imei' ? {} : { error: 'ambiguous_column' },
   },
 ];
 

@@ -32,7 +32,7 @@ export async function registerImportRoutes(server, { context }) {
         querystring: templateQuerySchema,
       },
       async handler({ query }, reply) {
-        const headers = columns.map(({ labels }) => labels[query.locale]);
+        const headers = columns.flatMap(({ labels }) => labels?.[query.locale] ?? []);
         return sendCsvTemplate(reply, { name, headers });
       },
     });

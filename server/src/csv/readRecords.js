@@ -4,6 +4,9 @@ import { parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { createInvalidRowsError } from './importErrors.js';
 
+/** What the parser leaves of bytes that are not UTF-8. */
+export const REPLACEMENT_CHARACTER = '\ufffd';
+
 const CHUNK_BYTES = 16 * 1024;
 const FIRST_RECORD_COUNT = 50;
 const LINE_BREAKS = /\r\n|\r|\n/g;

@@ -43,7 +43,62 @@ for (const [description, content] of Object.entries(EQUIVALENT_FILES)) {
   });
 }
 
+const FIRST_IMEI = '490154203237518';
+const SECOND_IMEI = '356938035643809';
+
+const EQUIVALENT_BLOCKLISTS = {
+  'a # column': `#,IMEI\n1,${FIRST_IMEI}\n2,${SECOND_IMEI}`,
+  'a No. column': `No.,IMEI\n1,${FIRST_IMEI}\n2,${SECOND_IMEI}`,
+  'an unnamed index column': `,IMEI\n0,${FIRST_IMEI}\n1,${SECOND_IMEI}`,
+  'empty trailing columns': `IMEI;;\n${FIRST_IMEI};;\n${SECOND_IMEI};;`,
+  'a title that reads as a header': `IMEIs (robados)\n08/01/2027\nIMEI\n${FIRST_IMEI}\n${SECOND_IMEI}`,
+  'such a title over two columns': `IMEIs\nTienda;IMEI\nCentro;${FIRST_IMEI}\nSur;${SECOND_IMEI}`,
+  'a remark in its header': `IMEI (15 dígitos, sin espacios)\n${FIRST_IMEI}\n${SECOND_IMEI}`,
+  'a repeated header': `IMEI\n${FIRST_IMEI}\nIMEI\n${SECOND_IMEI}`,
+  'an IMEI2 column': `IMEI,IMEI2\n${FIRST_IMEI},${SECOND_IMEI}`,
+  'one of two SIM slots filled': `IMEI (SIM 1);IMEI SIM 2\n${FIRST_IMEI};\n;${SECOND_IMEI}`,
+  'an IMEI status column': `IMEI,IMEI status\n${FIRST_IMEI},stolen\n${SECOND_IMEI},lost`,
+};
+
+for (const [description, content] of Object.entries(EQUIVALENT_BLOCKLISTS)) {
+  test(`imports both IMEIs of a blocklist with ${description}`, async () => {
+    const administrator = await signInToNewCompany(server);
+
+    await importCsv(administrator, 'blocklist', content);
+
+    assert.deepEqual(await readField(administrator, '/blocklist', 'imei'), [
+      FIRST_IMEI,
+      SECOND_IMEI,
+    ]);
+  });
+}
+
+test('gives the note of a row to both of its IMEIs', async () => {
+  const administrator = await signInToNewCompany(server);
+
+  await importCsv(
+    administrator,
+    'blocklist',
+    `IMEI 1;IMEI 2;Nota\n${FIRST_IMEI};${SECOND_IMEI};Robo`,
+  );
+
+  assert.deepEqual(await readField(administrator, '/blocklist', 'note'), ['Robo', 'Robo']);
+});
+
+// 350003000000000 is a rounded IMEI that passes the Luhn check.
 const REFUSED_FILES = [
+  ['blocklist', 'IMEI;;\n350003000000000;;', 2, 'rounded_number'],
+  ['blocklist', 'IMEI;;\n3,50003E+14;;', 2, 'rounded_number'],
+  ['blocklist', `IMEI,IMEI2\n${FIRST_IMEI},3.50003E+14`, 2, 'rounded_number'],
+  ['blocklist', `IMEI\n490154203237519\nIMEI\n${SECOND_IMEI}`, 2, 'imei_checksum'],
+  ['blocklist', `IMEI,IMEI de reemplazo\n${FIRST_IMEI},${SECOND_IMEI}`, 2, 'ambiguous_column'],
+  ['blocklist', Buffer.from(`IMEI;Razón\n${FIRST_IMEI};Robo`, 'latin1'), 1, 'invalid_encoding'],
+  [
+    'models',
+    Buffer.from('Código TAC;Marca;Modelo\n35000002;Oppo;A38', 'latin1'),
+    1,
+    'invalid_encoding',
+  ],
   ['blocklist', 'imei\n3.50003E+14', 2, 'rounded_number'],
   ['blocklist', 'IMEI\r\n3,50003E+14', 2, 'rounded_number'],
   ['blocklist', 'Robos\r\n\r\nIMEI;Nota\r\n3,50003E+14;Robado', 4, 'rounded_number'],
@@ -56,14 +111,14 @@ const REFUSED_FILES = [
   ['blocklist', 'imei,note\n490154203237518,"Robado\n356938035643809,', 2, 'unclosed_quote'],
   [
     'blocklist',
-    Buffer.from('Número IMEI;Nota\n490154203237518;Querétaro', 'latin1'),
+    Buffer.from('IMEI;Nota\n490154203237518;Querétaro', 'latin1'),
     2,
     'invalid_encoding',
   ],
   ['blocklist', '490154203237518', 1, 'missing_header'],
   ['blocklist', '', 1, 'missing_header'],
   ['blocklist', 'Lista de IMEI\nIMEI\n', 2, 'no_rows'],
-  ['blocklist', 'imei,IMEI\n1,2', 1, 'duplicate_column'],
+  ['blocklist', `IMEI,Motivo,Nota\n${FIRST_IMEI},Robo,Centro`, 1, 'duplicate_column'],
   ['models', 'PK\x03\x04\x14\0\0\0', 1, 'not_csv'],
   ['models', 'tac,model\n35000002,A71', 1, 'missing_column'],
   ['models', 'tac,brand,model\n1234500,Apple,iPhone 4', 2, 'leading_zero_lost'],
@@ -121,6 +176,41 @@ test('counts repeated and already listed IMEIs as duplicates, and audits the cou
   assert.deepEqual(body, { importedCount: 2, duplicateCount: 2 });
   assert.deepEqual((await readLastAuditEvent(administrator)).details, body);
   assert.deepEqual(await readField(administrator, '/blocklist', 'imei'), imeis.toReversed());
+});
+
+test('names a TAC that is already listed under another model', async () => {
+  const administrator = await signInToNewCompany(server);
+  await administrator.post('/models', {
+    brand: 'Oppo',
+    model: 'A38',
+    tacs: ['35000001', '35000002'],
+  });
+  const content = 'tac,brand,model\n35000001,OPPO,a38\n35000002,Oppo,A58\n35000003,Oppo,A58';
+
+  const { body } = await importCsv(administrator, 'models', content);
+
+  assert.deepEqual(body, {
+    importedCount: 1,
+    duplicateCount: 2,
+    conflictCount: 1,
+    conflicts: [{ line: 3, tac: '35000002', brand: 'Oppo', model: 'A38' }],
+  });
+});
+
+test('imports 20,000 TACs of 200 models', async () => {
+  const administrator = await signInToNewCompany(server);
+  const rows = Array.from(
+    { length: 20_000 },
+    (_, index) => `${35_000_000 + index},Lanix,"Ilium, edición ${index % 200}"`,
+  );
+
+  await importCsv(administrator, 'models', ['tac,brand,model', ...rows].join('\r\n'));
+
+  const { models } = await readBody(administrator, '/models?limit=200');
+  assert.deepEqual(
+    models.map(({ tacCount }) => tacCount),
+    Array(200).fill(100),
+  );
 });
 
 test('imports two large files with the same rows in opposite orders concurrently', async () => {

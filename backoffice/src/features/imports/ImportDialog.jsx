@@ -1,12 +1,14 @@
 import { MINUTE_MS } from '@tenlo/domain/durations';
 import { ApiError } from '@tenlo/domain/errors';
 import { cloudUploadOutline } from 'ionicons/icons';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildApiUrl, sendRequest } from '../../api/sendRequest';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { useToast } from '../../components/feedback/ToastProvider';
 import { CsvFileField } from './CsvFileField';
 import { ImportErrors } from './ImportErrors';
+import { TacConflictsDialog } from './TacConflictsDialog';
 
 const IMPORT_TIMEOUT_MS = 10 * MINUTE_MS;
 
@@ -18,13 +20,15 @@ const FIELD_ERRORS = {
 export function ImportDialog({ catalog, onClose }) {
   const { t, i18n } = useTranslation();
   const showToast = useToast();
+  const [conflictResult, setConflictResult] = useState(null);
+  if (conflictResult) return <TacConflictsDialog result={conflictResult} onClose={onClose} />;
 
   async function importFile({ file }) {
     const csvBytes = await readFileBytes(file);
     return sendRequest('POST', `/${catalog}/import`, { csvBytes, timeoutMs: IMPORT_TIMEOUT_MS });
   }
 
-  function handleSuccess({ importedCount, duplicateCount }) {
+  function closeWithCounts({ importedCount, duplicateCount }) {
     showToast({
       tone: 'success',
       title: t(`csv.catalogs.${catalog}.imported`, { count: importedCount }),
@@ -52,7 +56,9 @@ export function ImportDialog({ catalog, onClose }) {
       fieldErrors={FIELD_ERRORS}
       ErrorView={ImportErrors}
       onSubmit={importFile}
-      onSuccess={handleSuccess}
+      onSuccess={(result) =>
+        result.conflicts ? setConflictResult(result) : closeWithCounts(result)
+      }
       onClose={onClose}
     >
       <CsvFileField />

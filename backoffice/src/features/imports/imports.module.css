@@ -28,7 +28,7 @@
   }
 }
 
-.errors {
+.lines {
   max-height: 280px;
   overflow-y: auto;
   border: 1px solid var(--hairline);
