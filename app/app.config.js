@@ -1,5 +1,6 @@
 const { palettes } = require('@tenlo/domain/palettes');
 const en = require('./localization/native/en.json');
+const withoutDevClient = require('./plugins/withoutDevClient');
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'com.tenlo.app';
 
@@ -54,6 +55,7 @@ module.exports = {
     ],
   },
   plugins: [
+    withoutDevClient,
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     [
       'expo-camera',

@@ -1,6 +1,7 @@
 const appConfig = require('@tenlo/app/app.config.js');
+const withoutDevClient = require('@tenlo/app/plugins/withoutDevClient.js');
 
-/** The app's configuration, with its own identifiers, the local network and the browser preview. */
+/** The app's configuration, with its own identifiers, the dev client and the browser preview. */
 module.exports = {
   ...appConfig,
   name: 'Tenlo Dev',
@@ -14,5 +15,6 @@ module.exports = {
     },
   },
   android: { ...appConfig.android, package: `${appConfig.android.package}.dev` },
+  plugins: appConfig.plugins.filter((plugin) => plugin !== withoutDevClient),
   web: { output: 'single', favicon: '../app/assets/splash.png' },
 };

@@ -2,9 +2,6 @@ import { execSync } from 'node:child_process';
 import path from 'node:path';
 
 const HOST = 'tenlo.example.com';
-// Expo applies expo-dev-client's plugin wherever the package resolves. The plugin adds this key,
-// and an Xcode build phase that deletes it from release builds.
-const DEBUG_PROMPT_KEY = 'NSLocalNetworkUsageDescription';
 
 const config = JSON.parse(
   execSync('npx expo config --type introspect --json', {
@@ -21,12 +18,16 @@ const { infoPlist, entitlements } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 const [application] = manifest.application;
 const promptKeys = Object.keys(infoPlist)
-  .filter((key) => key.endsWith('UsageDescription') && key !== DEBUG_PROMPT_KEY)
+  .filter((key) => key.endsWith('UsageDescription'))
   .sort();
 
 test('iOS asks only for the camera and for location while in use', () => {
   expect(promptKeys).toEqual(['NSCameraUsageDescription', 'NSLocationWhenInUseUsageDescription']);
   expect(infoPlist.UIBackgroundModes).toBeUndefined();
+});
+
+test("neither platform registers the dev client's scheme", () => {
+  expect(JSON.stringify([infoPlist, manifest])).not.toContain('exp+tenlo');
 });
 
 test.each(['en', 'es'])('every iOS permission prompt has a text in %s', (language) => {
