@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { EMAIL_CODE_LENGTH } from '@tenlo/domain/access';
 import { SECOND_MS } from '@tenlo/domain/durations';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { signInWithEmailCode } from '../redux/signInThunks';
+import { useDispatch, useSelector } from 'react-redux';
+import { requestEmailCode, signInWithEmailCode } from '../redux/signInThunks';
+import { codeRequestClosed, selectCodeRequest } from '../redux/slices/session';
 import { showToast } from '../utils/showToast';
 import { useCountdown, useRetryCountdown } from './useCountdown';
 import { useServices } from './useServices';
@@ -20,12 +22,18 @@ const FINAL_STATUSES = [403, 409, 410];
 export function useEmailCode({ email, registration }) {
   const dispatch = useDispatch();
   const { t, i18n } = useTranslation();
-  const { authService, haptics } = useServices();
+  const navigation = useNavigation();
+  const { haptics } = useServices();
   const [code, setCode] = useState('');
-  const [sentAt, setSentAt] = useState(() => Date.now());
+  const sentAt = useSelector(selectCodeRequest)?.sentAt ?? 0;
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => dispatch(codeRequestClosed())),
+    [dispatch, navigation],
+  );
 
   const verification = useSubmit({
-    mutationFn: (digits) => dispatch(signInWithEmailCode({ email, code: digits, ...registration })),
+    mutationFn: (digits) => dispatch(signInWithEmailCode({ email, code: digits, registration })),
     onMutate: () => resend.reset(),
     onError(error) {
       haptics.playError();
@@ -34,11 +42,10 @@ export function useEmailCode({ email, registration }) {
   });
 
   const resend = useSubmit({
-    mutationFn: () => authService.requestEmailCode({ email, registration, locale: i18n.language }),
+    mutationFn: () => dispatch(requestEmailCode({ email, registration, locale: i18n.language })),
     onMutate: () => verification.reset(),
     onSuccess() {
       setCode('');
-      setSentAt(Date.now());
       showToast({ title: t('auth.code.resent') });
     },
   });

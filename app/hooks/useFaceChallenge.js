@@ -3,8 +3,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
 
-// Long enough to read or hear a prompt and take the pose.
-const STEP_DURATION_MS = 2500;
+// Long enough to read or hear a prompt and take the pose. In the first step the user also has to
+// frame their face, while the camera's exposure settles.
+const STEP_DURATIONS_MS = { look: 3500, blink: 2500, turn: 2500 };
 
 /**
  * Once the camera is ready, prompts each step and captures its frame. Leaving the screen or the app
@@ -21,12 +22,12 @@ export function useFaceChallenge({ onFrames, onError }) {
   const runChallenge = useEffectEvent(async (signal) => {
     const frames = [];
     try {
-      while (frames.length < CHALLENGE_STEPS.length) {
+      for (const step of CHALLENGE_STEPS) {
         setStepIndex(frames.length);
-        await timer.waitMs(STEP_DURATION_MS);
+        await timer.waitMs(STEP_DURATIONS_MS[step]);
         if (signal.aborted) return;
         const picture = await cameraRef.current.takePicture();
-        haptics.playTap();
+        haptics.playCue();
         frames.push(await images.encodeFrame(picture));
         if (signal.aborted) return;
       }
@@ -43,5 +44,12 @@ export function useFaceChallenge({ onFrames, onError }) {
     return () => controller.abort();
   }, [isCameraReady]);
 
-  return { cameraRef, stepIndex, startCapture: () => setIsCameraReady(true) };
+  return {
+    cameraRef,
+    stepIndex,
+    /** The share of the challenge that is done when the current step ends, in `stepDurationMs`. */
+    progress: isCameraReady ? (stepIndex + 1) / CHALLENGE_STEPS.length : 0,
+    stepDurationMs: STEP_DURATIONS_MS[CHALLENGE_STEPS[stepIndex]],
+    startCapture: () => setIsCameraReady(true),
+  };
 }

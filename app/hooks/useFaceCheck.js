@@ -9,6 +9,11 @@ import { useSubmit } from './useSubmit';
 
 const PASS_DISPLAY_MS = 700;
 
+/** The fifth failure carries the lockout in its response, and later attempts in their error. */
+function getLockoutSeconds({ response, error }) {
+  return error?.reason === 'face_locked' ? error.details.retryAfter : response?.retryAfter;
+}
+
 /**
  * One face enrollment or check. `phase` is `introduction`, `challenge`, `checking`, `passed` or
  * `failed`. `failure` is `{ response }` for a refused face, or `{ error }` when nothing was decided.
@@ -22,8 +27,7 @@ export function useFaceCheck(isEnrollment) {
 
   function reportFailure(nextFailure) {
     haptics.playError();
-    // The fifth failure carries retryAfter in its response, and later attempts in their error.
-    const retryAfter = (nextFailure.response ?? nextFailure.error.details)?.retryAfter;
+    const retryAfter = getLockoutSeconds(nextFailure);
     if (retryAfter) dispatch(faceLockoutStarted(retryAfter));
     setState(retryAfter ? { phase: 'introduction' } : { phase: 'failed', failure: nextFailure });
   }

@@ -1,17 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { CODE_LENGTH, normalizeCode } from '@tenlo/domain/codes';
+import { CODE_LENGTH } from '@tenlo/domain/codes';
 import { useState } from 'react';
+import { parseInvitationCode } from '../utils/parseInvitationCode';
 import { useServices } from './useServices';
-
-function parseCode(text) {
-  // A pasted invitation link ends with its code.
-  return normalizeCode(text.split('/invite/').pop()).slice(0, CODE_LENGTH);
-}
 
 /** Checks the code as soon as it is complete. */
 export function useInvitation(initialCode = '') {
   const { authService } = useServices();
-  const [code, setCode] = useState(parseCode(initialCode));
+  const [code, setCode] = useState(parseInvitationCode(initialCode));
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['invitation', code],
@@ -24,7 +20,7 @@ export function useInvitation(initialCode = '') {
 
   return {
     code,
-    changeCode: (text) => setCode(parseCode(text)),
+    changeCode: (text) => setCode(parseInvitationCode(text)),
     invitation: error ? undefined : data,
     error,
     isChecking: isFetching && !data,

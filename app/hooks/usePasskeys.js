@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../utils/showToast';
 import { useServices } from './useServices';
@@ -8,7 +7,6 @@ import { useSubmit } from './useSubmit';
 export function usePasskeys() {
   const { t } = useTranslation();
   const { accountService, passkeys } = useServices();
-  const [passkeyIdToRemove, setPasskeyIdToRemove] = useState(null);
   const passkeysQuery = useQuery({ queryKey: ['passkeys'], queryFn: accountService.listPasskeys });
 
   const addition = useSubmit({
@@ -22,26 +20,12 @@ export function usePasskeys() {
   });
 
   const removal = useSubmit({
-    async mutationFn() {
-      await accountService.removePasskey(passkeyIdToRemove);
+    async mutationFn(passkeyId) {
+      await accountService.removePasskey(passkeyId);
       await passkeysQuery.refetch();
-      setPasskeyIdToRemove(null);
       showToast({ title: t('account.passkeys.removed') });
     },
   });
 
-  function requestRemoval(passkeyId) {
-    removal.reset();
-    setPasskeyIdToRemove(passkeyId);
-  }
-
-  return {
-    arePasskeysSupported: passkeys.isSupported(),
-    passkeysQuery,
-    addition,
-    removal,
-    isRemovalRequested: passkeyIdToRemove !== null,
-    requestRemoval,
-    cancelRemoval: () => setPasskeyIdToRemove(null),
-  };
+  return { arePasskeysSupported: passkeys.isSupported(), passkeysQuery, addition, removal };
 }

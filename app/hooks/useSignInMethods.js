@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { signInWithPasskey } from '../redux/signInThunks';
+import { requestEmailCode, signInWithPasskey } from '../redux/signInThunks';
 import { useServices } from './useServices';
 import { useSubmit } from './useSubmit';
 
@@ -10,7 +10,7 @@ export function useSignInMethods(registration) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { i18n } = useTranslation();
-  const { authService, passkeys } = useServices();
+  const { passkeys } = useServices();
 
   const passkeySignIn = useSubmit({
     mutationFn: () => dispatch(signInWithPasskey(registration)),
@@ -19,7 +19,7 @@ export function useSignInMethods(registration) {
 
   const codeRequest = useSubmit({
     mutationFn: (email) =>
-      authService.requestEmailCode({ email, registration, locale: i18n.language }),
+      dispatch(requestEmailCode({ email, registration, locale: i18n.language })),
     onMutate: () => passkeySignIn.reset(),
     onSuccess: (_, email) => navigation.navigate('EmailCode', { email, registration }),
   });

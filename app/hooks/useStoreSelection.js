@@ -14,6 +14,7 @@ export function useStoreSelection(onValidated) {
   const dispatch = useDispatch();
   const { haptics, location, storeService } = useServices();
   const [selectedId, setSelectedId] = useState();
+  const [accuracyM, setAccuracyM] = useState(null);
 
   const storesQuery = useQuery({
     queryKey: ['stores'],
@@ -25,8 +26,11 @@ export function useStoreSelection(onValidated) {
     selectedId === undefined ? getDefaultStore(stores) : stores.find(({ id }) => id === selectedId);
 
   const validation = useSubmit({
-    mutationFn: async () =>
-      storeService.createStoreSession(selectedStore.id, await location.readFix()),
+    async mutationFn() {
+      const fix = await location.readFix();
+      setAccuracyM(fix.accuracyM);
+      return storeService.createStoreSession(selectedStore.id, fix);
+    },
     onError: () => haptics.playError(),
     onSuccess(storeSession) {
       haptics.playSuccess();
@@ -40,5 +44,5 @@ export function useStoreSelection(onValidated) {
     validation.reset();
   }
 
-  return { storesQuery, stores, selectedStore, selectStore, validation };
+  return { storesQuery, stores, selectedStore, selectStore, validation, accuracyM };
 }

@@ -6,7 +6,7 @@ import { useSingleFlight } from './useSingleFlight';
  * options of `useMutation`. `submit` never rejects: a failure is returned as `error`.
  */
 export function useSubmit(options) {
-  const { mutateAsync, data, error, isPending, reset } = useMutation(options);
+  const { mutateAsync, data, error, isPending, isSuccess, reset } = useMutation(options);
   const submit = useSingleFlight((variables) => Promise.allSettled([mutateAsync(variables)]));
-  return { submit, data, error, isPending, reset };
+  return { submit, data, error, isPending, isSuccess, reset };
 }

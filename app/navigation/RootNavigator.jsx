@@ -2,12 +2,15 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { SignedInTasks } from '../components/app/SignedInTasks';
+import { useInvitationLinkNotice } from '../hooks/useInvitationLinkNotice';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 import { useSignOutReason } from '../hooks/useSignOutReason';
 import { useTheme } from '../hooks/useTheme';
 import { useVerification } from '../hooks/useVerification';
+import { selectCodeRequest } from '../redux/slices/session';
 import {
   DELETION_FILED_ROUTE,
   PRIVACY_ROUTES,
@@ -41,9 +44,16 @@ export function RootNavigator() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const isSignedIn = user !== null;
   const linking = useMemo(() => createLinking(apiUrl, isSignedIn), [apiUrl, isSignedIn]);
+  const codeRequest = useSelector(selectCodeRequest);
+  useInvitationLinkNotice();
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking} onReady={SplashScreen.hide}>
+    <NavigationContainer
+      theme={navigationTheme}
+      linking={linking}
+      initialState={getInitialState(codeRequest)}
+      onReady={SplashScreen.hide}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {signOutReason === 'deleted' && renderRoute(DELETION_FILED_ROUTE)}
         {!isSignedIn && SIGNED_OUT_ROUTES.map(renderRoute)}
@@ -61,6 +71,12 @@ export function RootNavigator() {
       {isSignedIn && <SignedInTasks key={user.id} />}
     </NavigationContainer>
   );
+}
+
+/** A launch returns to the email code that was awaited. Otherwise a link or the stage decides. */
+function getInitialState(codeRequest) {
+  if (!codeRequest) return undefined;
+  return { routes: [{ name: 'Welcome' }, { name: 'EmailCode', params: codeRequest }] };
 }
 
 function renderRoute(route) {

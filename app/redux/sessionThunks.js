@@ -1,7 +1,10 @@
+import { LIFETIMES_MS } from '@tenlo/domain/durations';
 import { ApiError } from '@tenlo/domain/errors';
 import {
   accessReceived,
+  codeRequestClosed,
   expiryChecked,
+  selectCodeRequest,
   selectSession,
   signedOut,
   stageRequired,
@@ -23,8 +26,14 @@ export function restoreSession() {
   return async (dispatch, getState, { credentialStore }) => {
     const token = await credentialStore.loadToken();
     const { user } = selectSession(getState());
-    if (token && user) dispatch(expiryChecked(Date.now()));
-    else await dispatch(endSession(user ? 'expired' : null));
+    if (!user) await credentialStore.clearToken();
+    else if (!token) await dispatch(endSession('expired'));
+    else dispatch(expiryChecked());
+
+    const codeRequest = selectCodeRequest(getState());
+    if (codeRequest && Date.now() - codeRequest.sentAt >= LIFETIMES_MS.emailCode) {
+      dispatch(codeRequestClosed());
+    }
   };
 }
 
@@ -38,7 +47,7 @@ export function endSession(signOutReason) {
 /** The phone's clock decides until the server answers. A failed request leaves Access as it is. */
 export function refreshAccess() {
   return async (dispatch, getState, { accountService }) => {
-    dispatch(expiryChecked(Date.now()));
+    dispatch(expiryChecked());
     const { access } = getState().session;
     try {
       const currentAccess = await accountService.getAccess();
@@ -51,9 +60,12 @@ export function refreshAccess() {
 }
 
 /** Runs for every failed request, and moves the session to the stage that the error implies. */
-export function handleApiError({ reason }) {
+export function handleApiError({ reason, details }) {
   return (dispatch, getState) => {
-    if (!selectSession(getState()).user) return;
+    const { user, store } = selectSession(getState());
+    // A request for a device that moved to another store says nothing about this store's session.
+    const isAboutOtherStore = details.storeId !== undefined && details.storeId !== store?.id;
+    if (!user || isAboutOtherStore) return;
     if (reason in SIGN_OUT_REASONS) dispatch(endSession(SIGN_OUT_REASONS[reason]));
     if (reason in REQUIRED_STAGES) dispatch(stageRequired(REQUIRED_STAGES[reason]));
     if (reason in REQUIRED_STAGES || STALE_ACCESS_REASONS.includes(reason)) {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -10,6 +9,7 @@ import {
   Screen,
   TopBar,
 } from '../components/common';
+import { useConfirmation } from '../hooks/useConfirmation';
 import { useSession } from '../hooks/useSession';
 import { useSignOut } from '../hooks/useSignOut';
 
@@ -19,12 +19,7 @@ export function DeletionScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, company } = useSession();
   const { deletion, unsentDraftCount: count } = useSignOut();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function requestConfirmation() {
-    deletion.reset();
-    setIsConfirming(true);
-  }
+  const { requestConfirmation, sheetProps } = useConfirmation(deletion);
 
   return (
     <Screen
@@ -61,16 +56,12 @@ export function DeletionScreen({ navigation }) {
         ))}
       </Panel>
       <ConfirmationSheet
-        visible={isConfirming}
-        onClose={() => setIsConfirming(false)}
         icon="trash-outline"
         tone="danger"
         title={t('account.deletion.confirmation.title')}
         message={t('account.deletion.confirmation.message', { email: user.email })}
         confirmLabel={t('account.deletion.confirmation.confirm')}
-        onConfirm={deletion.submit}
-        loading={deletion.isPending}
-        error={deletion.error}
+        {...sheetProps}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from '@tenlo/domain/codes';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { CodeField } from '../components/auth/CodeField';
@@ -10,6 +10,8 @@ import { useInvitation } from '../hooks/useInvitation';
 // Both have letters and digits, and neither suggests words.
 const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
 
+const CLOSED_REASONS = ['invitation_expired', 'invitation_revoked'];
+
 /** A second link that arrives while the screen is open starts the form again with its code. */
 export function InvitationScreen({ navigation, route }) {
   const linkCode = route.params?.code;
@@ -19,6 +21,7 @@ export function InvitationScreen({ navigation, route }) {
 function InvitationForm({ navigation, linkCode }) {
   const { t } = useTranslation();
   const { code, changeCode, invitation, error, isChecking, checkAgain } = useInvitation(linkCode);
+  const fieldRef = useRef(null);
   const isComplete = code.length === CODE_LENGTH;
 
   useEffect(() => {
@@ -29,9 +32,17 @@ function InvitationForm({ navigation, linkCode }) {
     navigation.navigate('AccountCreation', { invitationCode: code, email: invitation.email });
   }
 
+  function clearCode() {
+    changeCode('');
+    fieldRef.current.focus();
+  }
+
   const footer = error ? (
     <>
       <Button label={t('common.retry')} onPress={checkAgain} />
+      {CLOSED_REASONS.includes(error.reason) && (
+        <Button variant="plain" label={t('auth.invitation.useAnotherCode')} onPress={clearCode} />
+      )}
       {error.reason === 'invitation_used' && (
         <Button
           variant="plain"
@@ -56,6 +67,7 @@ function InvitationForm({ navigation, linkCode }) {
         message={t('auth.invitation.message')}
       />
       <CodeField
+        ref={fieldRef}
         label={t('auth.invitation.codeLabel')}
         length={CODE_LENGTH}
         value={code}

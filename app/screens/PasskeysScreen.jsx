@@ -2,19 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { PasskeyList } from '../components/account/PasskeyList';
 import { PasskeyNotice } from '../components/auth/PasskeyNotice';
 import { Button, ConfirmationSheet, Screen, TopBar } from '../components/common';
+import { useConfirmation } from '../hooks/useConfirmation';
 import { usePasskeys } from '../hooks/usePasskeys';
 
 export function PasskeysScreen({ navigation }) {
   const { t } = useTranslation();
-  const {
-    arePasskeysSupported,
-    passkeysQuery,
-    addition,
-    removal,
-    isRemovalRequested,
-    requestRemoval,
-    cancelRemoval,
-  } = usePasskeys();
+  const { arePasskeysSupported, passkeysQuery, addition, removal } = usePasskeys();
+  const { requestConfirmation, sheetProps } = useConfirmation(removal);
 
   const footer = (
     <>
@@ -34,18 +28,14 @@ export function PasskeysScreen({ navigation }) {
       header={<TopBar title={t('account.passkeys.title')} onBack={navigation.goBack} />}
       footer={footer}
     >
-      <PasskeyList query={passkeysQuery} onRemove={requestRemoval} />
+      <PasskeyList query={passkeysQuery} onRemove={requestConfirmation} />
       <ConfirmationSheet
-        visible={isRemovalRequested}
-        onClose={cancelRemoval}
         icon="key-outline"
         tone="danger"
         title={t('account.passkeys.remove.title')}
         message={t('account.passkeys.remove.message')}
         confirmLabel={t('account.passkeys.remove.confirm')}
-        onConfirm={removal.submit}
-        loading={removal.isPending}
-        error={removal.error}
+        {...sheetProps}
       />
     </Screen>
   );

@@ -21,7 +21,7 @@ const SETTINGS_REASONS = ['location_denied', 'location_disabled', 'location_appr
 /** With `onClose` the user is changing stores and can go back; without it the step is required. */
 export function StoreSelectionScreen({ onClose }) {
   const { t } = useTranslation();
-  const { storesQuery, stores, selectedStore, selectStore, validation } =
+  const { storesQuery, stores, selectedStore, selectStore, validation, accuracyM } =
     useStoreSelection(onClose);
   const header = onClose ? <TopBar onBack={onClose} /> : <AccountBar />;
   const needsSettings = SETTINGS_REASONS.includes(validation.error?.reason);
@@ -35,7 +35,11 @@ export function StoreSelectionScreen({ onClose }) {
   const footer = (
     <>
       {!needsSettings && (
-        <ValidationNotice error={validation.error} storeName={selectedStore?.name} />
+        <ValidationNotice
+          error={validation.error}
+          storeName={selectedStore?.name}
+          accuracyM={accuracyM}
+        />
       )}
       <Button
         icon="location-outline"

@@ -31,6 +31,7 @@ export function createPreviewServices(apiUrl) {
     secureStore: fakeSecureStore,
     system: {
       ...platformServices.system,
+      applyTheme: () => {},
       openAppSettings: openDevConsole,
       openLocationSettings: openDevConsole,
     },

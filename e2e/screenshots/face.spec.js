@@ -60,7 +60,7 @@ test('a passed check', async ({ page, server, openApp, captureState }) => {
   await pressButton(page, 'Start');
   await captureState('07-look', 'Look at the camera');
   await releaseCapture(page);
-  await captureState('08-blink', 'Blink slowly');
+  await captureState('08-blink', 'Close your eyes');
   await releaseCapture(page);
   await captureState('09-turn', 'Turn your head');
   await releaseCapture(page);

@@ -32,6 +32,18 @@ test('long names and waiting drafts', async ({ page, context, server, openApp, c
   await captureState('03-sign-out-drafts', 'Sign out anyway');
 });
 
+test('offline', async ({ page, context, openAppAs, captureState }) => {
+  await openAppAs('supervisor');
+  await context.setOffline(true);
+  await openTab(page, 'Profile');
+  await pressButton(page, 'Passkeys');
+  await captureState('14-passkeys-offline', 'Check your Wi-Fi');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sign out');
+  await captureState('15-sign-out-offline', 'Sign out anyway');
+});
+
 test('passkeys', async ({ page, openAppAs, captureState }) => {
   await addVirtualAuthenticator(page);
   await openAppAs('supervisor');

@@ -53,6 +53,11 @@ test('location failures', async ({ page, server, openApp, scriptPreview, capture
     ['06-permission-denied', { locationState: 'denied' }, 'cannot read your location'],
     ['07-location-off', { locationState: 'disabled' }, 'Location is turned off'],
     ['08-approximate', { locationState: 'approximate' }, 'needs your precise location'],
+    [
+      '09-imprecise',
+      { location: { ...buildFix(employee.store, 900), accuracyM: 1500 } },
+      'not precise',
+    ],
     ['09-timeout', { locationState: 'timeout' }, 'could not find your location'],
   ]) {
     await scriptPreview(script);

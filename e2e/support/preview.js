@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { expect } from '@playwright/test';
 import { PREVIEW_DIRECTORY } from './paths.js';
 
 /** No server listens here: `servePreview` answers from disk, so the app also restarts offline. */
@@ -21,6 +22,27 @@ export function setSystemLanguage(page, languageTag) {
     Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true });
     window.dispatchEvent(new Event('languagechange'));
   }, languageTag);
+}
+
+/**
+ * Changes the system theme, and waits until the app has applied it. Chromium drops the change event
+ * of a media query that a render reads first, so a change that did not arrive is made again.
+ */
+export function setSystemTheme(page, colorScheme) {
+  const readAppScheme = () =>
+    page.evaluate(async () => {
+      for (let frameIndex = 0; frameIndex < 3; frameIndex += 1)
+        await new Promise(requestAnimationFrame);
+      const [red] = getComputedStyle(document.body).backgroundColor.match(/\d+/);
+      return red < 128 ? 'dark' : 'light';
+    });
+
+  return expect(async () => {
+    await page.emulateMedia({ colorScheme });
+    const appScheme = await readAppScheme();
+    if (appScheme !== colorScheme) await page.emulateMedia({ colorScheme: appScheme });
+    expect(appScheme).toBe(colorScheme);
+  }).toPass({ timeout: 30_000 });
 }
 
 /** Moves the app to the background or the foreground. */

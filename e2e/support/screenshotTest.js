@@ -3,7 +3,7 @@ import { findSeriousViolations } from './accessibility.js';
 import { expect, test as appTest } from './appTest.js';
 import { PHONE_VIEWPORT } from './baseConfig.js';
 import { SCREENSHOT_DIRECTORY } from './paths.js';
-import { setSystemLanguage } from './preview.js';
+import { setSystemLanguage, setSystemTheme } from './preview.js';
 
 const NOTCHED_PHONE = { viewport: PHONE_VIEWPORT, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
@@ -26,10 +26,7 @@ export const test = appTest.extend({
     const devTools = await context.newCDPSession(page);
     const groupDirectory = path.join(SCREENSHOT_DIRECTORY, path.basename(file, '.spec.js'));
 
-    async function applyVariant({ viewport, insets, colorScheme, languageTag }) {
-      // Chromium drops the change event of a media query that a render reads before the next frame.
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate(() => new Promise(requestAnimationFrame));
+    async function applyVariant({ viewport, insets, languageTag }) {
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize(viewport);
       await setSystemLanguage(page, languageTag);
@@ -41,6 +38,7 @@ export const test = appTest.extend({
       if (expectedText)
         await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
       for (const variant of VARIANTS) {
+        await setSystemTheme(page, variant.colorScheme);
         await applyVariant(variant);
         await page.screenshot({ path: path.join(groupDirectory, variant.name, `${name}.png`) });
         if (variant.runsAxe) {

@@ -23,7 +23,7 @@ async function pauseAtBlink() {
   const phone = await openFaceCheck();
   phone.services.timer.waitMs.mockResolvedValueOnce().mockReturnValueOnce(new Promise(() => {}));
   await pressButton('Start');
-  await expectText('Blink slowly');
+  await expectText('Close your eyes');
   return phone;
 }
 
@@ -34,14 +34,19 @@ async function reachLockout() {
   return phone;
 }
 
-test('captures three frames, with a haptic for each, and goes on to store selection', async () => {
+test('captures three frames and goes on to store selection', async () => {
   const { services } = await openFaceCheck();
 
   await pressButton('Start');
 
   await expectText('Where are you today?');
   expect(services.camera.takePicture).toHaveBeenCalledTimes(3);
-  expect(services.haptics.playTap).toHaveBeenCalledTimes(3);
+});
+
+test('vibrates when a step ends', async () => {
+  const { services } = await pauseAtBlink();
+
+  expect(services.haptics.playCue).toHaveBeenCalledTimes(1);
 });
 
 test('speaks each step to screen reader users', async () => {
@@ -82,6 +87,24 @@ test('offers the check again when the lockout ends', async () => {
   shiftPhoneClock(15 * MINUTE_MS);
 
   expect(await screen.findByRole('button', { name: 'Start' })).toBeEnabled();
+});
+
+test('does not present a rate limit as a lockout', async () => {
+  const { proxy } = await openFaceCheck();
+  proxy.stubResponses('POST /face/verify', 429, { reason: 'rate_limited', retryAfter: 600 });
+
+  await pressButton('Start');
+
+  await expectText('Too many attempts');
+});
+
+test('shows a lockout that another phone caused', async () => {
+  const { proxy } = await openFaceCheck();
+  proxy.stubResponses('POST /face/verify', 423, { reason: 'face_locked', retryAfter: 600 });
+
+  await pressButton('Start');
+
+  await expectText('Sign-in is locked');
 });
 
 test('spends no attempt when the server is unreachable', async () => {

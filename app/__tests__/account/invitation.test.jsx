@@ -1,30 +1,14 @@
-import {
-  advanceClock,
-  inviteEmployee,
-  readEmailCode,
-} from '@tenlo/dev/testing/accountFactories.js';
+import { advanceClock, readEmailCode } from '@tenlo/dev/testing/accountFactories.js';
 import { formatCode } from '@tenlo/domain/codes';
 import { LIFETIMES_MS } from '@tenlo/domain/durations';
-import { act, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { expectText, fillField, pressButton } from '../support/interactions';
-import { createPhone, createSignedInPhone, renderApp } from '../support/renderApp';
-
-afterEach(() => Linking.addEventListener.mockClear());
-
-async function createInvitedPhone() {
-  const phone = await createPhone();
-  return { ...phone, ...(await inviteEmployee(phone.api, 'supervisor')) };
-}
+import { createInvitedPhone, renderApp } from '../support/renderApp';
 
 async function enterInvitationCode(phone, text = phone.invitationCode) {
   await renderApp(phone);
   await pressButton(/^I have an invitation/);
   await fillField('Invitation code', text);
-}
-
-function receiveLink(url) {
-  act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
 }
 
 test('shows the company, the email and the role of a valid code', async () => {
@@ -48,38 +32,13 @@ test.each([
   await expectText('Valid');
 });
 
-describe.each([
-  ['the custom scheme', ({ invitationCode }) => `tenlo://invite/${invitationCode}`],
-  [
-    "the API's host",
-    ({ invitationCode, services }) => `${services.apiUrl}/invite/${invitationCode}?locale=es`,
-  ],
-])('a link with %s', (_, buildLink) => {
-  test('opens the invitation on a cold start', async () => {
-    const phone = await createInvitedPhone();
-    Linking.getInitialURL.mockResolvedValueOnce(buildLink(phone));
+test('replaces a wrong code with a pasted one', async () => {
+  const phone = await createInvitedPhone();
+  await enterInvitationCode(phone, 'K7QM4XTD');
 
-    await renderApp(phone);
+  await fillField('Invitation code', `K7QM4XTD${phone.invitationCode}`);
 
-    await expectText(phone.email);
-  });
-
-  test('opens the invitation on a warm start', async () => {
-    const phone = await createInvitedPhone();
-    await renderApp(phone);
-
-    receiveLink(buildLink(phone));
-
-    await expectText(phone.email);
-  });
-});
-
-test('tells a signed-in user why a link opens nothing', async () => {
-  await renderApp(await createSignedInPhone());
-
-  receiveLink('tenlo://invite/K7QM4XTD');
-
-  await expectText('You are already signed in');
+  await expectText('Valid');
 });
 
 test('offers Retry for an expired invitation', async () => {
@@ -90,6 +49,16 @@ test('offers Retry for an expired invitation', async () => {
 
   await expectText('This invitation expired');
   expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+});
+
+test('clears an expired code so that another can be typed', async () => {
+  const phone = await createInvitedPhone();
+  await advanceClock(phone.api, LIFETIMES_MS.invitation);
+  await enterInvitationCode(phone);
+
+  await pressButton('Use another code');
+
+  expect(screen.getByLabelText('Invitation code')).toHaveDisplayValue('');
 });
 
 test('checks the same code again on Retry after a network error', async () => {

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 import { expectText, pressButton, pressControl } from '../support/interactions';
-import { createSignedInPhone, renderApp, restartApp } from '../support/renderApp';
+import {
+  createSignedInPhone,
+  pressHardwareBack,
+  renderApp,
+  restartApp,
+  waitForStoredState,
+} from '../support/renderApp';
 
 async function openProfile() {
   const phone = await createSignedInPhone();
@@ -28,9 +34,7 @@ test('applies a language at once', async () => {
 test('shows the chosen language on the first screen after a restart', async () => {
   const phone = await openProfile();
   await pressControl('radio', 'Español');
-  await waitFor(() =>
-    expect(phone.services.keyValueStorage.items.get('tenlo:settings')).toContain('"es'),
-  );
+  await waitForStoredState(phone, 'settings', { language: 'es' });
 
   await restartApp(phone);
 
@@ -49,6 +53,14 @@ test('turns the status bar light with the dark theme', async () => {
   await pressControl('radio', 'Dark');
 
   expect(screen.UNSAFE_getByType(StatusBar).props.style).toBe('light');
+});
+
+test("applies the theme to the system's own views", async () => {
+  const { services } = await openProfile();
+
+  await pressControl('radio', 'Dark');
+
+  expect(services.system.applyTheme).toHaveBeenLastCalledWith('dark');
 });
 
 test('opens the privacy policy in the in-app browser, in the language of the app', async () => {
@@ -81,11 +93,12 @@ test('ends the token on the server at sign-out', async () => {
   await waitFor(async () => expect((await employee.get('/me')).status).toBe(401));
 });
 
-test('signs out without a connection', async () => {
+test('signs out without a connection after a confirmation', async () => {
   const { services } = await openProfile();
   services.network.setOnline(false);
-
   await pressButton('Sign out');
+
+  await pressButton('Sign out anyway');
 
   await expectText('I have an invitation');
   expect(services.secureStore.items.has('token')).toBe(false);
@@ -110,4 +123,20 @@ test('stays signed in when a deletion request cannot be sent', async () => {
 
   await expectText('No connection');
   expect(services.secureStore.items.has('token')).toBe(true);
+});
+
+test('lets the user retry a deletion request that failed after they pressed Back', async () => {
+  const { proxy } = await openProfile();
+  const request = new Promise((resolve) => proxy.interceptRequests('POST /me/deletion', resolve));
+  await pressButton('Request account deletion');
+  await pressButton('Request deletion');
+  await pressButton('Delete my account');
+  await screen.findByRole('button', { name: 'Delete my account', busy: true });
+  pressHardwareBack();
+
+  (await request).dropConnection();
+
+  await expectText('No connection');
+  await pressButton('Delete my account');
+  await waitFor(() => expect(proxy.getRequests('POST /me/deletion')).toHaveLength(2));
 });

@@ -8,7 +8,7 @@ import { ApiError } from '@tenlo/domain/errors';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { expectText, fillField, pressButton } from '../support/interactions';
 import { shiftPhoneClock } from '../support/phoneClock';
-import { createPhone, renderApp } from '../support/renderApp';
+import { createPhone, renderApp, restartApp, waitForStoredState } from '../support/renderApp';
 
 async function openSignIn(phone) {
   await renderApp(phone);
@@ -22,13 +22,52 @@ async function openCodeEntry() {
   await fillField('Email', email);
   await pressButton('Email me a code');
   await expectText('Check your email');
-  return { ...phone, code: await readEmailCode(phone.api, email) };
+  return { ...phone, email, code: await readEmailCode(phone.api, email) };
 }
 
 test('goes on to the face check as soon as the right code is typed', async () => {
   const { code } = await openCodeEntry();
 
   await fillField('Email code', code);
+
+  await expectText('Confirm that it is you');
+});
+
+test('accepts the code after the system ended the app while the user read the email', async () => {
+  const phone = await openCodeEntry();
+  await waitForStoredState(phone, 'session', { codeRequest: { email: phone.email } });
+  await restartApp(phone);
+
+  await fillField('Email code', phone.code);
+
+  await expectText('Confirm that it is you');
+});
+
+test('launches on Welcome once the awaited code has expired', async () => {
+  const phone = await openCodeEntry();
+  await waitForStoredState(phone, 'session', { codeRequest: { email: phone.email } });
+  shiftPhoneClock(LIFETIMES_MS.emailCode);
+
+  await restartApp(phone);
+
+  await expectText('I have an invitation');
+});
+
+test('launches on Welcome after the user left code entry', async () => {
+  const phone = await openCodeEntry();
+  await pressButton('Back');
+  await waitForStoredState(phone, 'session', { codeRequest: null });
+
+  await restartApp(phone);
+
+  await expectText('I have an invitation');
+});
+
+test('accepts a code that is pasted after typed digits', async () => {
+  const { code } = await openCodeEntry();
+  await fillField('Email code', '48');
+
+  await fillField('Email code', `48${code}`);
 
   await expectText('Confirm that it is you');
 });
@@ -122,6 +161,12 @@ test('gives the code field the number pad and one-time-code autofill', async () 
     inputMode: 'numeric',
     autoComplete: 'one-time-code',
   });
+});
+
+test("keeps the code field's caret, without which Android offers no Paste", async () => {
+  await openCodeEntry();
+
+  expect(screen.getByLabelText('Email code')).not.toHaveProp('caretHidden');
 });
 
 test('stays on the choice of method when the passkey prompt is cancelled', async () => {

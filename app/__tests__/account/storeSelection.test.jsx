@@ -81,6 +81,16 @@ test('shows a long distance in kilometres', async () => {
   await expectText('You are 5.8 km from Galerías Norte');
 });
 
+test('reports an imprecise fix instead of a distance that is within its error', async () => {
+  const { api, services } = await openStoreSelection();
+  const { lat, lng } = api.state.stores[0];
+  services.location.readFix.mockResolvedValue({ lat: lat + 0.008, lng, accuracyM: 1500 });
+
+  await validateStore();
+
+  await expectText('Your location is not precise enough');
+});
+
 test('explains a refused mock location', async () => {
   const { api, services } = await openStoreSelection();
   const { lat, lng } = api.state.stores[0];

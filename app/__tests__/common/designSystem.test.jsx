@@ -7,7 +7,14 @@ import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { Button, ErrorNotice, Screen, Sheet, TextField } from '../../components/common';
+import {
+  Button,
+  ConfirmationSheet,
+  ErrorNotice,
+  Screen,
+  Sheet,
+  TextField,
+} from '../../components/common';
 import { createI18n } from '../../localization/createI18n';
 import { pressHardwareBack } from '../support/renderApp';
 
@@ -93,6 +100,27 @@ describe('Sheet', () => {
     dismissSheet();
 
     await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+  });
+
+  test('blocks touches only while it enters', async () => {
+    renderComponent(<Sheet visible title="Lock this phone?" onClose={jest.fn()} />);
+    const blocker = screen.getByTestId('sheet-touch-blocker');
+
+    await waitFor(() => expect(blocker).not.toBeOnTheScreen());
+  });
+
+  test('offers no Cancel for a request that was already sent', () => {
+    renderComponent(
+      <ConfirmationSheet
+        visible
+        loading
+        title="Lock this phone?"
+        confirmLabel="Lock phone"
+        onClose={jest.fn()}
+      />,
+    );
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
   });
 });
 

@@ -50,6 +50,14 @@ test('lowers the quality until a photo fits 500 KB, and keeps only that file', a
   expect([...files]).toEqual([photo.uri]);
 });
 
+test('resizes a face frame to the 640 px that the server analyses', async () => {
+  const { images, context } = createImages();
+
+  await images.encodeFrame(PICTURE);
+
+  expect(context.resize).toHaveBeenCalledWith({ height: 640 });
+});
+
 test('leaves no file of a face frame', async () => {
   const { images, files } = createImages();
 

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNetworkService } from '../../services/platform/network';
 
 jest.mock('@react-native-community/netinfo', () =>
@@ -33,4 +34,13 @@ test.each([
   states.forEach((state) => listener(state));
 
   expect(network.isOnline()).toBe(expected);
+});
+
+test('probes again when the app returns to the foreground', () => {
+  createNetworkService(API_URL);
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+
+  listener('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

@@ -60,7 +60,12 @@ export function createFakeServices({ proxy, store }) {
     camera: createFakeCamera(),
     createId: randomUUID,
     fileStorage: createFakeFileStorage(),
-    haptics: { playTap: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
+    haptics: {
+      playTap: jest.fn(),
+      playSuccess: jest.fn(),
+      playError: jest.fn(),
+      playCue: jest.fn(),
+    },
     images: {
       compressPhoto: jest.fn(async ({ uri }) => ({ uri, bytes: 400_000 })),
       encodeFrame: jest.fn(async () => SAMPLE_FRAMES[0]),
@@ -82,6 +87,11 @@ export function createFakeServices({ proxy, store }) {
     },
     secureStore: createFakeStorage(),
     timer: { waitMs: jest.fn(async () => {}) },
-    system: { openBrowser: jest.fn(), openAppSettings: jest.fn(), openLocationSettings: jest.fn() },
+    system: {
+      applyTheme: jest.fn(),
+      openBrowser: jest.fn(),
+      openAppSettings: jest.fn(),
+      openLocationSettings: jest.fn(),
+    },
   };
 }

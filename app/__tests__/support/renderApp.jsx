@@ -1,9 +1,10 @@
 import { createSignedInStorage } from '@tenlo/dev/app/signedInStorage.js';
 import { startMemoryServer } from '@tenlo/dev/memory/startMemoryServer.js';
-import { signInAs } from '@tenlo/dev/testing/accountFactories.js';
-import { act, render, screen } from '@testing-library/react-native';
+import { inviteEmployee, signInAs } from '@tenlo/dev/testing/accountFactories.js';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
 import { App } from '../../App';
+import { mapValues } from '../../utils/mapValues';
 import { startApiProxy } from './apiProxy';
 import { createFakeServices } from './fakeServices';
 
@@ -17,6 +18,12 @@ export async function createPhone({ deliveryDelayMs = Infinity } = {}) {
   const proxy = await startApiProxy(api.url);
   openServers.push(proxy, api);
   return { api, proxy, services: createFakeServices({ proxy, store: api.state.stores[0] }) };
+}
+
+/** Adds the `email` and `invitationCode` of a supervisor's pending invitation. */
+export async function createInvitedPhone() {
+  const phone = await createPhone();
+  return { ...phone, ...(await inviteEmployee(phone.api, 'supervisor')) };
 }
 
 /** `createEmployee` is one of the account factories, and decides the access stage. */
@@ -42,6 +49,14 @@ export async function storeSignIn({ services }, employee) {
 export async function renderApp({ services }) {
   render(<App services={services} />);
   await screen.findAllByRole('heading');
+}
+
+/** Waits until the stored slice has the `expected` fields, since it is written after each change. */
+export function waitForStoredState({ services }, sliceName, expected) {
+  return waitFor(() => {
+    const fields = JSON.parse(services.keyValueStorage.items.get(`tenlo:${sliceName}`));
+    expect(mapValues(fields, JSON.parse)).toMatchObject(expected);
+  });
 }
 
 /** Keeps only what the phone has stored. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { usePrivacyPolicy } from '../../hooks/usePrivacyPolicy';
 import { useSession } from '../../hooks/useSession';
 import { useSignOut } from '../../hooks/useSignOut';
@@ -14,12 +14,7 @@ export function PrivacyPanel({ children }) {
   const { user } = useSession();
   const { revocation } = useSignOut();
   const openPrivacyPolicy = usePrivacyPolicy();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function requestRevocation() {
-    revocation.reset();
-    setIsConfirming(true);
-  }
+  const { requestConfirmation, sheetProps } = useConfirmation(revocation);
 
   return (
     <>
@@ -36,7 +31,7 @@ export function PrivacyPanel({ children }) {
             compact
             icon="scan-outline"
             title={t('account.revoke.action')}
-            onPress={requestRevocation}
+            onPress={requestConfirmation}
           />
         )}
         <ListRow
@@ -48,16 +43,12 @@ export function PrivacyPanel({ children }) {
         />
       </Panel>
       <ConfirmationSheet
-        visible={isConfirming}
-        onClose={() => setIsConfirming(false)}
         icon="scan-outline"
         tone="danger"
         title={t('account.revoke.title')}
         message={t('account.revoke.message')}
         confirmLabel={t('account.revoke.confirm')}
-        onConfirm={revocation.submit}
-        loading={revocation.isPending}
-        error={revocation.error}
+        {...sheetProps}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { themes } from '../../constants/themes';
 import { FormattersContext } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { ThemeContext } from '../../hooks/useTheme';
 import { createI18n } from '../../localization/createI18n';
@@ -14,6 +15,7 @@ import { resolveLanguageTag } from '../../localization/languages';
 
 /** Derives the theme and the language during render, so that no frame shows the previous ones. */
 export function SettingsProvider({ children }) {
+  const { system } = useServices();
   const { activeLanguage, theme: themeSetting } = useSettings();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const activeScheme = themeSetting === 'system' ? systemScheme : themeSetting;
@@ -25,6 +27,10 @@ export function SettingsProvider({ children }) {
   useEffect(() => {
     setBackgroundColorAsync(theme.colors.page);
   }, [theme]);
+
+  useEffect(() => {
+    system.applyTheme(themeSetting);
+  }, [system, themeSetting]);
 
   return (
     <ThemeContext value={theme}>

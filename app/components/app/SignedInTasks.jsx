@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccessRefresh } from '../../hooks/useAccessRefresh';
 import { useDraftSubmission } from '../../hooks/useDraftSubmission';
-import { useInvitationLinkNotice } from '../../hooks/useInvitationLinkNotice';
 import { usePreferenceSync } from '../../hooks/usePreferenceSync';
 
 /** Mounted once per signed-in user. Unmounting discards the server data that the user loaded. */
@@ -11,7 +10,6 @@ export function SignedInTasks() {
 
   useAccessRefresh();
   useDraftSubmission();
-  useInvitationLinkNotice();
   usePreferenceSync();
   useEffect(() => () => queryClient.clear(), [queryClient]);
 

@@ -5,10 +5,16 @@ import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Text } from '../common';
 
 /** One cell per character, under a single invisible input, so that paste and autofill work. */
-export function CodeField({ label, length, value, invalid, ...props }) {
+export function CodeField({ label, length, value, invalid, onChangeText, ...props }) {
   const styles = useStyles();
   const { scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  // A paste is appended to the hidden text, but a whole code should replace that text.
+  function handleChangeText(text) {
+    const addedText = text.startsWith(value) ? text.slice(value.length) : text;
+    onChangeText(addedText.length >= length ? addedText : text);
+  }
 
   function renderCell(_, index) {
     const cellStyle = [
@@ -31,10 +37,12 @@ export function CodeField({ label, length, value, invalid, ...props }) {
       <View aria-hidden style={styles.cells}>
         {Array.from({ length }, renderCell)}
       </View>
+      {/* `caretHidden` would also remove Android's Paste menu. */}
       <TextInput
         aria-label={label}
         value={value}
-        caretHidden
+        onChangeText={handleChangeText}
+        selectionColor="transparent"
         autoCorrect={false}
         keyboardAppearance={scheme}
         onFocus={() => setIsFocused(true)}
@@ -62,6 +70,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   groupStart: { marginLeft: 10 },
   active: { borderWidth: 2, borderColor: colors.primary },
   invalid: { borderColor: colors.tones.danger.foreground },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+  // iOS sends no touches to a view whose opacity is 0.01 or less. With tiny text, a tap on any
+  // cell puts the caret at the end.
+  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent', fontSize: 1 },
 }));

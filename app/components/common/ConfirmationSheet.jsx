@@ -3,7 +3,10 @@ import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Sheet } from './Sheet';
 
-/** A Sheet with one action and Cancel. With the `danger` tone the action is red. */
+/**
+ * A Sheet with one action and Cancel. With the `danger` tone the action is red. Cancel is disabled
+ * while `loading`, because it could not stop the request.
+ */
 export function ConfirmationSheet({
   confirmLabel,
   cancelLabel,
@@ -27,6 +30,7 @@ export function ConfirmationSheet({
       <Button
         variant="plain"
         label={cancelLabel ?? t('common.cancel')}
+        disabled={loading}
         onPress={sheetProps.onClose}
       />
     </>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
 import { fontFamilies } from '../../constants/typography';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
@@ -41,6 +41,9 @@ export function InputBox({
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textHint}
         cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
+        // iOS derives the caret and a translucent highlight from this colour; Android paints it as is.
+        selectionColor={Platform.OS === 'ios' ? colors.primary : colors.tones.brand.border}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, sizes, spacingScale } from '../../constants/tokens';
+import { motion, radii, sizes, spacingScale } from '../../constants/tokens';
 import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Introduction } from './Introduction';
@@ -83,8 +83,24 @@ export function Sheet({ visible, onClose, icon, tone, title, message, footer, ch
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
+        <EntryTouchBlocker />
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+/** Takes the second tap of a double tap, which would otherwise close or confirm the new sheet. */
+function EntryTouchBlocker() {
+  const [hasEntered, setHasEntered] = useState(false);
+
+  // A timer, because under reduced motion the animation ends at once.
+  useEffect(() => {
+    const timer = setTimeout(() => setHasEntered(true), motion.sheetMs);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return hasEntered ? null : (
+    <View collapsable={false} testID="sheet-touch-blocker" style={StyleSheet.absoluteFill} />
   );
 }
 

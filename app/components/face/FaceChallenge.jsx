@@ -10,7 +10,7 @@ import { PrivacyNote } from './PrivacyNote';
 /** The `challenge`, `checking` and `passed` phases of `faceCheck`. */
 export function FaceChallenge({ title, faceCheck }) {
   const { phase, accessUpdate, submitFrames, reportError, cancelChallenge } = faceCheck;
-  const { cameraRef, stepIndex, startCapture } = useFaceChallenge({
+  const { cameraRef, stepIndex, progress, stepDurationMs, startCapture } = useFaceChallenge({
     onFrames: submitFrames,
     onError: reportError,
   });
@@ -31,7 +31,8 @@ export function FaceChallenge({ title, faceCheck }) {
     <DarkSurface>
       <Screen header={<TopBar title={title} onBack={handleBack} />} footer={footer}>
         <FaceOval
-          progress={isCapturing ? (stepIndex + 1) / CHALLENGE_STEPS.length : 1}
+          progress={isCapturing ? progress : 1}
+          durationMs={stepDurationMs}
           tone={phase === 'passed' ? 'success' : 'brand'}
         >
           {isCapturing && (

@@ -1,5 +1,5 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import Animated, { useAnimatedProps, withTiming } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedProps, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { spacingScale } from '../../constants/tokens';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
@@ -15,16 +15,17 @@ const RING_PATH = 'M150 5a145 185 0 0 1 0 370a145 185 0 0 1 0-370';
 const RING_LENGTH = 1041;
 const MASK_PATH = 'M-2-2h304v384h-304zM150 17a133 173 0 0 1 0 346a133 173 0 0 1 0-346z';
 
-/** Shows `children` through an oval, inside a ring that is filled to `progress` (0 to 1). */
-export function FaceOval({ progress, tone, children }) {
+/** Shows `children` through an oval, inside a ring that fills to `progress` (0 to 1) in `durationMs`. */
+export function FaceOval({ progress, durationMs, tone, children }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   const height = Math.min(HEIGHT, Math.round(windowHeight * MAX_WINDOW_HEIGHT_SHARE));
   const sizeStyle = { height, width: Math.round((height * WIDTH) / HEIGHT) };
 
+  const timing = { duration: durationMs, easing: Easing.linear };
   const ringProps = useAnimatedProps(() => ({
-    strokeDashoffset: withTiming(RING_LENGTH * (1 - progress), { duration: 900 }),
+    strokeDashoffset: withTiming(RING_LENGTH * (1 - progress), timing),
   }));
 
   return (

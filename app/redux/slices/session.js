@@ -2,7 +2,10 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { ACCESS_STAGES, getSessionStage } from '@tenlo/domain/access';
 import { SECOND_MS, getExpiry } from '@tenlo/domain/durations';
 
-export const sessionPersistence = { version: 1, whitelist: ['access', 'store', 'clockOffsetMs'] };
+export const sessionPersistence = {
+  version: 1,
+  whitelist: ['access', 'store', 'clockOffsetMs', 'codeRequest', 'acceptedInvitationCode'],
+};
 
 const initialState = {
   access: null,
@@ -13,6 +16,13 @@ const initialState = {
   isVerificationDeferred: false,
   /** `expired`, `disabled`, `revoked` or `deleted`; null when the user chose to sign out. */
   signOutReason: null,
+  /**
+   * `{ email, registration, sentAt }` while an email code is awaited. It is stored because a phone
+   * that is short of memory ends the app while the user reads the email.
+   */
+  codeRequest: null,
+  /** The code of the last invitation that created an account on this phone. It outlives sign-out. */
+  acceptedInvitationCode: null,
 };
 
 function lowerStage({ access }, stage) {
@@ -36,11 +46,21 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
+    codeRequested: createTimedReducer((state, { payload: { email, registration }, meta }) => {
+      state.codeRequest = { email, registration, sentAt: meta.now };
+    }),
+    codeRequestClosed(state) {
+      state.codeRequest = null;
+    },
+    invitationAccepted(state, { payload: invitationCode }) {
+      state.acceptedInvitationCode = invitationCode;
+    },
     accessReceived: createTimedReducer((state, { payload: access, meta }) => {
       state.access = access;
       state.clockOffsetMs = Date.parse(access.serverTime) - meta.now;
       state.isVerificationDeferred = false;
       state.signOutReason = null;
+      state.codeRequest = null;
       if (access.storeSession) applyStoreSession(state, access.storeSession);
     }),
     storeValidated(state, { payload: storeSession }) {
@@ -64,14 +84,21 @@ export const sessionSlice = createSlice({
     verificationDeferred(state) {
       state.isVerificationDeferred = true;
     },
-    signedOut: (state, { payload: signOutReason }) => ({ ...initialState, signOutReason }),
+    signedOut: ({ acceptedInvitationCode }, { payload: signOutReason }) => ({
+      ...initialState,
+      acceptedInvitationCode,
+      signOutReason,
+    }),
   },
 });
 
 export const {
   accessReceived,
+  codeRequestClosed,
+  codeRequested,
   expiryChecked,
   faceLockoutStarted,
+  invitationAccepted,
   signedOut,
   stageRequired,
   storeValidated,
@@ -90,6 +117,10 @@ export const selectSession = createSelector(
     store,
   }),
 );
+
+export const selectCodeRequest = (state) => state.session.codeRequest;
+
+export const selectAcceptedInvitationCode = (state) => state.session.acceptedInvitationCode;
 
 export const selectIsVerificationDeferred = (state) => state.session.isVerificationDeferred;
 

@@ -1,12 +1,7 @@
 export function createAuthService(http) {
   return {
     redeemInvitation: (code) => http.post('/invitations/redeem', { code }),
-    requestEmailCode: ({ email, registration, locale }) =>
-      http.post('/auth/otp/request', {
-        email,
-        invitationCode: registration?.invitationCode,
-        locale,
-      }),
+    requestEmailCode: (body) => http.post('/auth/otp/request', body),
     verifyEmailCode: (body) => http.post('/auth/otp/verify', body),
     getPasskeyOptions: (body) => http.post('/auth/passkey/options', body),
     verifyPasskey: (body) => http.post('/auth/passkey', body),

@@ -2,8 +2,9 @@ import { LIMITS } from '@tenlo/domain/limits';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 const PHOTO_QUALITIES = [0.8, 0.65, 0.5, 0.35];
-const FRAME_QUALITY = 0.75;
-const FRAME_LONG_EDGE_PIXELS = 960;
+const FRAME_QUALITY = 0.8;
+// The size at which the server analyses a frame. More pixels would only slow the upload.
+const FRAME_LONG_EDGE_PIXELS = 640;
 
 /** Both functions take a camera picture, `{ uri, width, height }`, and delete its file. */
 export function createImageService(fileStorage) {

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@tenlo/domain/durations';
 import { ApiError } from '@tenlo/domain/errors';
 import * as Location from 'expo-location';
+import { applyTimeout } from './applyTimeout';
 
 const FIX_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -29,13 +30,11 @@ async function assertPreciseLocation() {
 }
 
 // getCurrentPositionAsync has no timeout option, and indoors it may never settle.
-function readPosition() {
-  return new Promise((resolve, reject) => {
-    const rejectWithoutFix = (cause) =>
-      reject(new ApiError('location_timeout', `No fix within ${FIX_TIMEOUT_MS} ms`, { cause }));
-    const timer = setTimeout(rejectWithoutFix, FIX_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
-      .then(resolve, rejectWithoutFix)
-      .finally(() => clearTimeout(timer));
-  });
+async function readPosition() {
+  try {
+    const request = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
+    return await applyTimeout(request, FIX_TIMEOUT_MS);
+  } catch (cause) {
+    throw new ApiError('location_timeout', cause.message, { cause });
+  }
 }

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 /** Online means that the API's health check answers. An unknown state counts as online. */
 export function createNetworkService(apiUrl) {
@@ -14,6 +15,10 @@ export function createNetworkService(apiUrl) {
     // isInternetReachable is null during a probe, which leaves the previous result in force.
     isOnline = isConnected !== false && (isInternetReachable ?? isOnline);
     listeners.forEach((listener) => listener());
+  });
+  // A suspended app misses network changes, and its next probe can be a minute away.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') NetInfo.refresh();
   });
 
   return {
