@@ -2,8 +2,8 @@ import {
   insertBlocklistEntries,
   insertSupportedTacs,
 } from '@tenlo/server/src/catalog/catalogQueries.js';
-import { selectRoles } from '@tenlo/server/src/companies/companyQueries.js';
 import { createCompany } from '@tenlo/server/src/companies/companyService.js';
+import { selectRoles } from '@tenlo/server/src/roles/roleQueries.js';
 import { insertStore } from '@tenlo/server/src/stores/storeQueries.js';
 import { BLOCKLISTED_IMEI, DEMO_COMPANIES, DEMO_MODELS } from './demoCompanies.js';
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { recordAuditEvent } from '@tenlo/server/src/audit/auditService.js';
 import { createAccount, issueToken } from '@tenlo/server/src/auth/signInService.js';
+import { fileDeletionRequest } from '@tenlo/server/src/deletionRequests/deletionRequestService.js';
 import { deleteFaceTemplate, insertFaceTemplate } from '@tenlo/server/src/face/faceQueries.js';
 import { encryptBytes } from '@tenlo/server/src/security/encryption.js';
 import { writeConsent } from '@tenlo/server/src/users/consentService.js';
-import { insertDeletionRequest, updateUserStatus } from '@tenlo/server/src/users/userQueries.js';
+import { updateUserStatus } from '@tenlo/server/src/users/userQueries.js';
 import { SCRIPTED_TEMPLATE } from '../standIns/createFakeFaceVerifier.js';
 import { subtractBusinessDays } from './businessTime.js';
 import { getDemoEmployees } from './demoEmployees.js';
@@ -28,13 +29,8 @@ const ACCOUNT_CHANGES = {
     await recordAuditEvent(transaction, administrator, event);
   },
 
-  async deletion_requested(transaction, { user, at }) {
-    await writeConsent(transaction, user, { dataConsent: false, faceConsent: false }, at);
-    await updateUserStatus(transaction, user, 'deletion_requested');
-    await insertDeletionRequest(transaction, user, at);
-    const event = { action: 'deletion.requested', targetId: user.userId, at };
-    await recordAuditEvent(transaction, user, event);
-  },
+  deletion_requested: (transaction, { user, at }) =>
+    fileDeletionRequest(transaction, user, user, at),
 };
 
 /** Adds a company's employees and invitations. Returns the user ids, keyed by email address. */
@@ -65,9 +61,9 @@ async function seedAccount(transaction, company, { administrator, invitee, at })
   const account = { invitation, name: invitee.name, installationId: randomUUID() };
   const { id: userId } = await createAccount(transaction, account, at);
   const consent = { dataConsent: true, faceConsent: true };
-  const user = { companyId: company.id, userId, locale: invitation.locale, ...consent };
-  await writeConsent(transaction, user, consent, at);
-  return user;
+  const user = { companyId: company.id, userId, locale: invitation.locale };
+  await writeConsent(transaction, user, { user, consent }, at);
+  return { ...user, dataConsentAt: at, faceConsent: true };
 }
 
 async function seedFace(transaction, config, user, at) {

@@ -8,14 +8,14 @@ import {
   getFaceLockout,
 } from '@tenlo/domain/face';
 import { framesSchema } from '@tenlo/server/src/face/faceSchemas.js';
+import { assertFrames } from '@tenlo/server/src/face/faceService.js';
 import { parseInput } from '@tenlo/server/src/http/validation.js';
-import { assertJpegSignature } from '@tenlo/server/src/photos/jpegSignature.js';
 import { authorizeRequest } from './accounts.js';
 
 export function registerFaceRoutes(routes, state) {
   async function runFaceCheck({ user, signIn }, body) {
     const { frames } = parseInput(framesSchema, body);
-    frames.forEach((frame, index) => assertJpegSignature(frame, `frames.${index}`));
+    await assertFrames(frames);
     const now = state.clock.now();
     assertFaceUnlocked(user.faceLockedUntil, now);
 

@@ -3,7 +3,7 @@ import { createNotFoundError } from '@tenlo/domain/errors';
 import { LIMITS } from '@tenlo/domain/limits';
 import { assertPermission } from '@tenlo/domain/permissions';
 import { parseInput } from '@tenlo/server/src/http/validation.js';
-import { assertJpegSignature } from '@tenlo/server/src/photos/jpegSignature.js';
+import { assertJpeg } from '@tenlo/server/src/photos/jpegInput.js';
 import { photoParamsSchema } from '@tenlo/server/src/photos/photoSchemas.js';
 import express from 'express';
 import { authorizeDeviceRequest, serializeDevice } from './devices.js';
@@ -12,12 +12,12 @@ import { authorizeDeviceRequest, serializeDevice } from './devices.js';
 export function registerPhotoRoutes(routes, state) {
   const parseJpegBody = express.raw({ type: 'image/jpeg', limit: LIMITS.photoBytes });
 
-  routes.put('/devices/:id/photos/:kind', parseJpegBody, (request, response) => {
+  routes.put('/devices/:id/photos/:kind', parseJpegBody, async (request, response) => {
     const { actor, device } = authorizeDeviceRequest(state, request);
     const { kind } = parseInput(photoParamsSchema, request.params);
     const { body: content = Buffer.alloc(0) } = request;
     assertPermission(actor, 'enroll');
-    assertJpegSignature(content, 'body');
+    await assertJpeg(content, { field: 'body', maxBytes: LIMITS.photoBytes });
     if (device.status === 'rejected')
       throw createTransitionError(device, 'add a photo to a device');
 

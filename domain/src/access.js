@@ -51,6 +51,8 @@ export function assertStageReached(accessStage, requiredStage) {
 export function assertStoreAccess({ storeIds, storeSession }, storeId) {
   if (!storeIds.includes(storeId)) throw createNotFoundError();
   if (storeSession?.storeId !== storeId) {
-    throw new ApiError('store_session_required', `storeId ${storeId} has no StoreSession`);
+    throw new ApiError('store_session_required', `storeId ${storeId} has no StoreSession`, {
+      storeId,
+    });
   }
 }

@@ -50,6 +50,7 @@ export function assertSameDraft(device, draft) {
       `draftId ${draft.draftId} was used with another ${field}`,
       {
         deviceId: device.id,
+        deviceStatus: device.status,
       },
     );
   }

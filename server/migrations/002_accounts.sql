@@ -26,6 +26,8 @@ CREATE TABLE users (
   face_template_ref uuid UNIQUE REFERENCES face_templates ON DELETE SET NULL,
   -- The one installation that may enroll a face without an administrator's approval.
   trusted_installation_hash bytea,
+  -- The installation that an administrator approved, and until when.
+  approved_installation_hash bytea,
   face_approval_expires_at timestamptz(3),
   face_locked_until timestamptz(3),
   created_at timestamptz(3) NOT NULL,
@@ -36,7 +38,9 @@ CREATE TABLE users (
   CONSTRAINT face_consent_needs_data_consent
     CHECK (face_consent_at IS NULL OR data_consent_at IS NOT NULL),
   CONSTRAINT face_template_needs_consent
-    CHECK (face_template_ref IS NULL OR face_consent_at IS NOT NULL)
+    CHECK (face_template_ref IS NULL OR face_consent_at IS NOT NULL),
+  CONSTRAINT face_approval_needs_installation
+    CHECK ((approved_installation_hash IS NULL) = (face_approval_expires_at IS NULL))
 );
 
 CREATE TABLE user_stores (
@@ -78,7 +82,8 @@ CREATE TABLE invitation_stores (
 );
 
 CREATE TABLE email_codes (
-  email email_address PRIMARY KEY,
+  -- A keyed hash, since anyone can request a code for any address.
+  email_hash bytea PRIMARY KEY,
   code_hash bytea NOT NULL,
   expires_at timestamptz(3) NOT NULL
 );

@@ -2,7 +2,7 @@ CREATE TABLE audit_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   company_id uuid NOT NULL REFERENCES companies,
-  -- Null when a phone's agent, an operator's command or an expiry caused the event.
+  -- Null when a phone's agent or an operator's command caused the event.
   user_id uuid,
   action text NOT NULL,
   target_id uuid NOT NULL,

@@ -9,5 +9,7 @@ CREATE INDEX back_office_sessions_by_user ON back_office_sessions (user_id);
 CREATE TABLE setup_links (
   user_id uuid PRIMARY KEY REFERENCES users,
   token_hash bytea NOT NULL UNIQUE,
+  -- Null for a link from an operator's command.
+  created_by uuid REFERENCES users,
   expires_at timestamptz(3) NOT NULL
 );

@@ -3,10 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@tenlo/domain/errors';
 import { LOCALES } from '@tenlo/domain/text';
 import { recordAuditEvent } from '../audit/auditService.js';
-import { selectCompanies, selectRoles } from '../companies/companyQueries.js';
+import { selectCompanies } from '../companies/companyQueries.js';
 import { createCompany } from '../companies/companyService.js';
 import { applyAccessChanges } from '../employees/employeeAccessService.js';
 import { lockEmployee } from '../employees/employeeService.js';
+import { selectRoles } from '../roles/roleQueries.js';
 import { findUserByEmail, insertUser } from '../users/userQueries.js';
 import { issueSetupLink } from './setupLinkService.js';
 

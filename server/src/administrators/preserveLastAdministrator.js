@@ -12,7 +12,9 @@ export async function preserveLastAdministrator(transaction, companyId, change) 
   await change();
   const after = await countActiveAdministrators(transaction, companyId);
 
-  if (Object.keys(before).some((countName) => before[countName] > 0 && after[countName] === 0)) {
+  const removedLastAdministrator = before.totalCount > 0 && after.totalCount === 0;
+  const removedLastPasskeyHolder = before.passkeyHolderCount > 0 && after.passkeyHolderCount === 0;
+  if (removedLastAdministrator || removedLastPasskeyHolder) {
     throw new ApiError('last_administrator', 'No other active administrator can sign in');
   }
 }

@@ -27,9 +27,9 @@ export function deleteSession(executor, tokenHash) {
   return executor.execute('DELETE FROM back_office_sessions WHERE token_hash = $1', [tokenHash]);
 }
 
-export function deleteUserSessions(executor, userId, keptTokenHash = null) {
+export function deleteUserSessions(executor, userId, excludedTokenHash = null) {
   return executor.execute(
     'DELETE FROM back_office_sessions WHERE user_id = $1 AND token_hash IS DISTINCT FROM $2',
-    [userId, keptTokenHash],
+    [userId, excludedTokenHash],
   );
 }

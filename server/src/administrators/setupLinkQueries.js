@@ -1,8 +1,8 @@
-export function upsertSetupLink(executor, { userId, tokenHash, expiresAt }) {
+export function upsertSetupLink(executor, { userId, tokenHash, createdBy, expiresAt }) {
   return executor.execute(
-    `INSERT INTO setup_links (user_id, token_hash, expires_at) VALUES ($1, $2, $3)
-     ON CONFLICT (user_id) DO UPDATE SET token_hash = $2, expires_at = $3`,
-    [userId, tokenHash, expiresAt],
+    `INSERT INTO setup_links (user_id, token_hash, created_by, expires_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (user_id) DO UPDATE SET token_hash = $2, created_by = $3, expires_at = $4`,
+    [userId, tokenHash, createdBy, expiresAt],
   );
 }
 
@@ -20,4 +20,8 @@ export function findSetupLinkOwner(executor, tokenHash, now) {
 
 export function deleteSetupLink(executor, userId) {
   return executor.execute('DELETE FROM setup_links WHERE user_id = $1', [userId]);
+}
+
+export function deleteSetupLinksByCreator(executor, userId) {
+  return executor.execute('DELETE FROM setup_links WHERE created_by = $1', [userId]);
 }

@@ -4,6 +4,7 @@ import { DAY_MS, getExpiry } from '@tenlo/domain/durations';
 import { ApiError } from '@tenlo/domain/errors';
 import { recordAuditEvent } from '../audit/auditService.js';
 import { lockEmployee } from '../employees/employeeService.js';
+import { buildSecurityNoticeEmail } from '../mail/emails.js';
 import { selectPasskeys } from '../passkeys/passkeyQueries.js';
 import {
   createRegistrationOptions,
@@ -35,7 +36,12 @@ export async function issueSetupLink(transaction, actor, { userId, publicUrl }, 
 
   const token = generateToken();
   const expiresAt = getExpiry(now, SETUP_LINK_LIFETIME_MS);
-  await upsertSetupLink(transaction, { userId, tokenHash: hashToken(token), expiresAt });
+  await upsertSetupLink(transaction, {
+    userId,
+    tokenHash: hashToken(token),
+    createdBy: actor.userId,
+    expiresAt,
+  });
   const event = { action: 'administrator.setup_link_created', targetId: userId, at: now };
   await recordAuditEvent(transaction, actor, event);
   return { url: `${publicUrl}/admin/setup#${token}`, expiresAt };
@@ -65,7 +71,7 @@ export async function completeSetup(context, { token, ...registration }) {
     userHandle: userId,
   });
 
-  return context.database.runTransaction(async (transaction) => {
+  const session = await context.database.runTransaction(async (transaction) => {
     const now = context.clock.now();
     await lockUser(transaction, companyId, userId);
     // A concurrent request may have consumed or replaced the link.
@@ -74,6 +80,8 @@ export async function completeSetup(context, { token, ...registration }) {
     await savePasskey(transaction, { companyId, userId }, passkey, now);
     return openSession(transaction, owner, now);
   });
+  context.mailer.send(buildSecurityNoticeEmail(owner, 'backOfficePasskeyAdded'));
+  return session;
 }
 
 async function loadOwner(executor, token, now) {

@@ -53,7 +53,7 @@ export async function activateAgent(context, { imei, activationCode }, clientAdd
 
   const activation = await limitFailedAttempts(
     context,
-    RATE_LIMITS.wrongCodes,
+    RATE_LIMITS.invalidCodes,
     clientAddress,
     attemptActivation,
   );

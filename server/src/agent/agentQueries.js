@@ -48,7 +48,7 @@ const LOCK_DEVICE_BY_TOKEN = {
     FOR NO KEY UPDATE`,
 };
 
-export function lockDeviceByToken(transaction, tokenHash) {
+export function lockDeviceRowByToken(transaction, tokenHash) {
   return transaction.queryRow(LOCK_DEVICE_BY_TOKEN, [tokenHash]);
 }
 

@@ -1,9 +1,8 @@
 import { LIMITS } from '@tenlo/domain/limits';
 import { z } from 'zod';
 import { commandSchema } from '../commands/commandSchemas.js';
-import { codeSchema, createTextSchema, idSchema, imeiSchema } from '../http/schemas.js';
-
-const MAX_ERROR_LENGTH = 500;
+import { codeSchema, idSchema, imeiSchema } from '../http/schemas.js';
+import { normalizeAgentError } from './normalizeAgentError.js';
 
 export const activationCodeSchema = z.object({ activationCode: z.string(), expiresAt: z.date() });
 
@@ -14,12 +13,12 @@ export const activationSchema = z.object({ deviceToken: z.string() });
 const commandResultSchema = z.object({
   commandId: idSchema,
   state: z.enum(['delivered', 'failed']),
-  error: createTextSchema(MAX_ERROR_LENGTH).nullish(),
+  error: z.string().transform(normalizeAgentError).nullish(),
 });
 
 export const checkInRequestSchema = z.object({
-  commandResults: z.array(commandResultSchema).default([]),
-  timeoutSeconds: z.number().min(0).max(LIMITS.longPollSeconds).default(0),
+  commandResults: z.array(commandResultSchema).nullish(),
+  timeoutSeconds: z.number().min(0).max(LIMITS.longPollSeconds).nullish(),
 });
 
 export const agentStateSchema = z.object({

@@ -3,7 +3,7 @@ import { recordCommandResults } from '../commands/commandResultService.js';
 import { createUnauthenticatedError } from '../http/routeAccess.js';
 import {
   findAgentState,
-  lockDeviceByToken,
+  lockDeviceRowByToken,
   selectKeysToWake,
   updateCheckIn,
 } from './agentQueries.js';
@@ -14,10 +14,10 @@ export async function handleCheckIn(
   { commandResults, timeoutSeconds },
   openPoll,
 ) {
-  if (commandResults.length > 0) return reportResults(context, tokenHash, commandResults);
+  if (commandResults?.length > 0) return reportResults(context, tokenHash, commandResults);
 
   const { database, clock } = context;
-  if (timeoutSeconds === 0) return recordCheckIn(database, tokenHash, clock.now());
+  if (!timeoutSeconds) return recordCheckIn(database, tokenHash, clock.now());
 
   // Opened before the read, so a command that commits in between still wakes this request.
   const poll = openPoll(timeoutSeconds * SECOND_MS);
@@ -41,7 +41,7 @@ export async function wakeMissedPolls({ database, clock }, longPolls) {
 
 function reportResults({ database, clock }, tokenHash, commandResults) {
   return database.runTransaction(async (transaction) => {
-    const device = await lockDeviceByToken(transaction, tokenHash);
+    const device = await lockDeviceRowByToken(transaction, tokenHash);
     if (!device) throw createUnauthenticatedError();
 
     const now = clock.now();

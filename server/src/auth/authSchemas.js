@@ -7,8 +7,8 @@ function createSignInBodySchema(credentialSchema) {
   return credentialSchema
     .extend({
       installationId: idSchema,
-      invitationCode: codeSchema.optional(),
-      name: nameSchema.optional(),
+      invitationCode: codeSchema.nullish(),
+      name: nameSchema.nullish(),
     })
     .refine(({ invitationCode, name }) => !invitationCode || name, {
       path: ['name'],
@@ -18,8 +18,8 @@ function createSignInBodySchema(credentialSchema) {
 
 export const emailCodeRequestSchema = z.object({
   email: emailSchema,
-  invitationCode: codeSchema.optional(),
-  locale: localeSchema.optional(),
+  invitationCode: codeSchema.nullish(),
+  locale: localeSchema.nullish(),
 });
 
 export const emailCodeSignInSchema = createSignInBodySchema(
@@ -27,8 +27,8 @@ export const emailCodeSignInSchema = createSignInBodySchema(
 );
 
 export const passkeyOptionsRequestSchema = z.object({
-  invitationCode: codeSchema.optional(),
-  name: nameSchema.optional(),
+  invitationCode: codeSchema.nullish(),
+  name: nameSchema.nullish(),
 });
 
 export const passkeySignInSchema = createSignInBodySchema(passkeyResponseSchema);

@@ -1,7 +1,7 @@
 import { assertCodeUnexpired, createCodeInvalidError } from '@tenlo/domain/codes';
 import { LIFETIMES_MS, getExpiry } from '@tenlo/domain/durations';
 import { assertInvitedEmail } from '@tenlo/domain/invitations';
-import { redeemInvitation } from '../invitations/invitationService.js';
+import { loadPendingInvitation } from '../invitations/invitationService.js';
 import { buildSignInCodeEmail } from '../mail/emails.js';
 import {
   RATE_LIMITS,
@@ -20,15 +20,12 @@ import { createAccount, issueToken } from './signInService.js';
 export async function requestEmailCode(context, { email, invitationCode, locale }, clientAddress) {
   const { database, clock, config, mailer } = context;
   const invitation =
-    invitationCode && (await redeemInvitation(context, invitationCode, clientAddress));
+    invitationCode && (await loadPendingInvitation(context, invitationCode, clientAddress));
   await consumeRateLimit(context, RATE_LIMITS.emailCodeRequests, email);
 
   const code = generateEmailCode();
-  await upsertEmailCode(database, {
-    email,
-    codeHash: hashWithKey(config, `${email}:${code}`),
-    expiresAt: getExpiry(clock.now(), LIFETIMES_MS.emailCode),
-  });
+  const expiresAt = getExpiry(clock.now(), LIFETIMES_MS.emailCode);
+  await upsertEmailCode(database, hashEmailCode(config, email, code), expiresAt);
 
   const recipient =
     invitation?.email === email ? invitation : await findUserByEmail(database, email);
@@ -39,13 +36,15 @@ export async function requestEmailCode(context, { email, invitationCode, locale 
 export async function signInWithEmailCode(context, input, clientAddress) {
   const { email, code, installationId, invitationCode, name } = input;
   const invitation =
-    invitationCode && (await redeemInvitation(context, invitationCode, clientAddress));
+    invitationCode && (await loadPendingInvitation(context, invitationCode, clientAddress));
   if (invitation) assertInvitedEmail(invitation, email);
 
   async function attemptSignIn(transaction) {
     const now = context.clock.now();
-    const codeHash = hashWithKey(context.config, `${email}:${code}`);
-    const emailCode = await deleteEmailCode(transaction, email, codeHash);
+    const emailCode = await deleteEmailCode(
+      transaction,
+      hashEmailCode(context.config, email, code),
+    );
     if (!emailCode) return null;
     assertCodeUnexpired(emailCode.expiresAt, now);
 
@@ -57,10 +56,17 @@ export async function signInWithEmailCode(context, input, clientAddress) {
 
   const signIn = await limitFailedAttempts(
     context,
-    RATE_LIMITS.wrongEmailCodes,
+    RATE_LIMITS.invalidEmailCodes,
     email,
     attemptSignIn,
   );
   if (!signIn) throw createCodeInvalidError();
   return signIn;
+}
+
+function hashEmailCode(config, email, code) {
+  return {
+    emailHash: hashWithKey(config, email),
+    codeHash: hashWithKey(config, `${email}:${code}`),
+  };
 }

@@ -1,5 +1,5 @@
 import { createEmailInUseError } from '@tenlo/domain/invitations';
-import { redeemInvitation } from '../invitations/invitationService.js';
+import { loadPendingInvitation } from '../invitations/invitationService.js';
 import {
   createAuthenticationOptions,
   createRegistrationOptions,
@@ -14,7 +14,7 @@ import { createAccount, issueToken } from './signInService.js';
 export async function createSignInOptions(context, { invitationCode, name }, clientAddress) {
   if (!invitationCode) return createAuthenticationOptions(context, 'app');
 
-  const { id, email } = await redeemInvitation(context, invitationCode, clientAddress);
+  const { id, email } = await loadPendingInvitation(context, invitationCode, clientAddress);
   // Checked before the ceremony too, so the phone does not store a passkey that has no account.
   if (await findUserByEmail(context.database, email)) throw createEmailInUseError();
   return createRegistrationOptions(context, 'app', { userHandle: id, email, name });
@@ -29,7 +29,7 @@ export async function signInWithPasskey(context, input) {
 
 export async function signUpWithPasskey(context, input, clientAddress) {
   const { invitationCode, name, installationId } = input;
-  const invitation = await redeemInvitation(context, invitationCode, clientAddress);
+  const invitation = await loadPendingInvitation(context, invitationCode, clientAddress);
   const passkey = await verifyRegistration(context, 'app', { ...input, userHandle: invitation.id });
 
   return context.database.runTransaction(async (transaction) => {

@@ -6,7 +6,8 @@ const FIND_TOKEN = {
            u.theme, u.role_id, u.permission_overrides, u.data_consent_at, u.face_consent,
            u.face_consent_at, u.face_template_ref, u.face_locked_until,
            coalesce(u.trusted_installation_hash = t.installation_hash, false) AS is_trusted_installation,
-           u.face_approval_expires_at,
+           CASE WHEN u.approved_installation_hash = t.installation_hash
+             THEN u.face_approval_expires_at END AS face_approval_expires_at,
            r.name AS role_name, r.permissions AS role_permissions,
            c.name AS company_name, c.locales AS company_locales,
            ARRAY(SELECT store_id FROM user_stores WHERE user_id = u.id) AS store_ids,

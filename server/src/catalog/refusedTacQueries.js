@@ -16,8 +16,7 @@ export function selectRefusedTacs(executor, companyId, { cursor = [null, null], 
 }
 
 export function countRefusedTacs(executor, companyId) {
-  const statement = `SELECT count(*) AS refused_tac_count FROM ${UNRESOLVED_REFUSALS}`;
-  return executor.queryRow(statement, [companyId]);
+  return executor.queryValue(`SELECT count(*) FROM ${UNRESOLVED_REFUSALS}`, [companyId]);
 }
 
 export function deleteRefusedTac(executor, companyId, tac) {

@@ -17,9 +17,3 @@ export function insertRole(executor, companyId, { name, permissions }) {
     permissions,
   ]);
 }
-
-export function selectRoles(executor, companyId) {
-  return executor.queryRows('SELECT id, name, permissions FROM roles WHERE company_id = $1', [
-    companyId,
-  ]);
-}

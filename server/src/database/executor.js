@@ -24,6 +24,12 @@ export function createExecutor(runQuery) {
       return rows.length > 0 ? convertRow(rows[0]) : null;
     },
 
+    /** Returns the first column of a statement that always has one row. */
+    async queryValue(statement, values) {
+      const { rows } = await runQuery(statement, values);
+      return Object.values(rows[0])[0];
+    },
+
     /** Returns the number of affected rows. */
     async execute(statement, values) {
       const { rowCount } = await runQuery(statement, values);

@@ -8,6 +8,14 @@ const SELECT_REQUESTS = `
 
 const PERSONAL_TABLES = ['passkeys', 'face_checks', 'user_stores'];
 
+export function insertDeletionRequest(executor, { companyId, userId }, now) {
+  return executor.queryRow(
+    `INSERT INTO deletion_requests (company_id, user_id, requested_at) VALUES ($1, $2, $3)
+     RETURNING id, user_id, requested_at, state`,
+    [companyId, userId, now],
+  );
+}
+
 export function selectDeletionRequests(executor, companyId, filter) {
   const { state, cursor = [null, null], limit } = filter;
   return executor.queryRows(
@@ -29,15 +37,13 @@ export async function erasePersonalData(transaction, { companyId, userId, email 
   for (const table of PERSONAL_TABLES) {
     await transaction.execute(`DELETE FROM ${table} WHERE user_id = $1`, [userId]);
   }
-  await transaction.execute('DELETE FROM email_codes WHERE email = $1', [email]);
   await transaction.execute('DELETE FROM invitations WHERE company_id = $1 AND email = $2', [
     companyId,
     email,
   ]);
   await transaction.execute(
     `UPDATE users
-     SET name = NULL, email = NULL, trusted_installation_hash = NULL,
-         face_approval_expires_at = NULL, face_locked_until = NULL
+     SET name = NULL, email = NULL, trusted_installation_hash = NULL, face_locked_until = NULL
      WHERE company_id = $1 AND id = $2`,
     [companyId, userId],
   );

@@ -52,10 +52,7 @@ export const draftSchema = z.object({
 
 export const inventoryQuerySchema = createPageQuerySchema(cursorTimestampSchema, idSchema).extend({
   storeId: idSchema.optional().describe("Defaults to the StoreSession's store"),
-  status: z
-    .enum(['', ...DEVICE_STATUSES])
-    .transform((status) => status || undefined)
-    .optional(),
+  status: deviceStatusSchema.optional(),
   q: searchQuerySchema,
 });
 

@@ -1,8 +1,8 @@
 import { getTac } from '@tenlo/domain/imei';
 import { buildSearchText } from '@tenlo/domain/search';
 
-const FIND_ELIGIBILITY_FACTS = {
-  name: 'find_eligibility_facts',
+const FIND_ELIGIBILITY_INPUTS = {
+  name: 'find_eligibility_inputs',
   text: `
     SELECT catalog.brand, catalog.model,
            EXISTS (SELECT FROM blocklist_entries WHERE company_id = $1 AND imei = $2) AS is_blocklisted,
@@ -15,13 +15,13 @@ const FIND_ELIGIBILITY_FACTS = {
 };
 
 /** `isEnrolled` covers every company: an IMEI is managed at most once on a server. */
-export function findEligibilityFacts(executor, companyId, imei, now) {
-  return executor.queryRow(FIND_ELIGIBILITY_FACTS, [companyId, imei, getTac(imei), now]);
+export function findEligibilityInputs(executor, companyId, imei, now) {
+  return executor.queryRow(FIND_ELIGIBILITY_INPUTS, [companyId, imei, getTac(imei), now]);
 }
 
 export function findDeviceByDraft(executor, { companyId, userId }, draftId) {
   return executor.queryRow(
-    `SELECT id, store_id, imei, customer_ref FROM devices
+    `SELECT id, store_id, imei, customer_ref, status FROM devices
      WHERE company_id = $1 AND enrolled_by = $2 AND draft_id = $3 AND status <> 'rejected'`,
     [companyId, userId, draftId],
   );

@@ -16,7 +16,7 @@ import { updateDeviceStatus } from './deviceQueries.js';
 import { changeDevice, loadDevice } from './deviceService.js';
 import {
   findDeviceByDraft,
-  findEligibilityFacts,
+  findEligibilityInputs,
   insertDevice,
   rejectOverdueConflicts,
 } from './enrollmentQueries.js';
@@ -68,7 +68,7 @@ export async function abandonEnrollment(context, actor, deviceId) {
 
 async function evaluateEligibility(executor, actor, imei, now) {
   const eligibility = decideEligibility(
-    await findEligibilityFacts(executor, actor.companyId, imei, now),
+    await findEligibilityInputs(executor, actor.companyId, imei, now),
   );
   if (eligibility.reason === 'unknown_model') {
     const attempt = { tac: getTac(imei), storeId: actor.storeSession.storeId };

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { createNotFoundError } from '@tenlo/domain/errors';
 import { deleteUserSessions } from '../administrators/sessionQueries.js';
-import { deleteSetupLink } from '../administrators/setupLinkQueries.js';
+import { deleteSetupLink, deleteSetupLinksByCreator } from '../administrators/setupLinkQueries.js';
 import { recordAuditEvent } from '../audit/auditService.js';
 import { deleteUserTokens } from '../auth/tokenQueries.js';
+import { clearFaceApproval } from '../face/faceQueries.js';
 import { deletePasskey } from '../passkeys/passkeyQueries.js';
 import { loadRole } from '../roles/roleService.js';
 import { loadStores } from '../stores/storeAdminService.js';
@@ -56,6 +57,8 @@ export function removeBackOfficePasskey(context, actor, userId, passkeyId) {
 export async function endBackOfficeAccess(transaction, userId) {
   await deleteUserSessions(transaction, userId);
   await deleteSetupLink(transaction, userId);
+  // Whoever created a link for another administrator has seen its token.
+  await deleteSetupLinksByCreator(transaction, userId);
 }
 
 async function changeRole(transaction, employee, roleId) {
@@ -89,6 +92,7 @@ async function changeStatus(transaction, employee, status) {
   if (status === 'active') return { action: 'user.enabled' };
 
   await deleteUserTokens(transaction, employee.id);
+  await clearFaceApproval(transaction, employee);
   await endBackOfficeAccess(transaction, employee.id);
   return { action: 'user.disabled' };
 }

@@ -3,19 +3,32 @@ import { ApiError } from '@tenlo/domain/errors';
 import { recordAuditEvent } from '../audit/auditService.js';
 import { deleteUserTokens } from '../auth/tokenQueries.js';
 import {
+  clearFaceApproval,
   deleteFaceTemplate,
   updateFaceApproval,
   updateTrustedInstallation,
 } from '../face/faceQueries.js';
 import { changeEmployee } from './employeeService.js';
 
-/** Lets the employee enroll a face once, from any installation. */
+/**
+ * Lets the waiting installation enroll a face once. When several are waiting, one may belong to
+ * someone who reads the employee's email, so the administrator has to sign them out by `resetFace`.
+ */
 export function approveFaceEnrollment(context, actor, userId) {
   return changeEmployee(context, actor, userId, async (transaction, employee, now) => {
     if (employee.faceStatus === 'enrolled') {
       throw new ApiError('face_already_enrolled', 'Cannot approve with faceStatus enrolled');
     }
-    await updateFaceApproval(transaction, employee, getExpiry(now, LIFETIMES_MS.faceApproval));
+    const { waitingInstallationCount, waitingInstallationHashes } = employee;
+    if (waitingInstallationCount !== 1) {
+      const message = `waitingInstallationCount must be 1, but is ${waitingInstallationCount}`;
+      throw new ApiError('invalid_transition', message, { waitingInstallationCount });
+    }
+
+    await updateFaceApproval(transaction, employee, {
+      installationHash: waitingInstallationHashes[0],
+      expiresAt: getExpiry(now, LIFETIMES_MS.faceApproval),
+    });
     const event = { action: 'face.approved', targetId: userId, at: now };
     await recordAuditEvent(transaction, actor, event);
   });
@@ -26,7 +39,7 @@ export function resetFace(context, actor, userId) {
   return changeEmployee(context, actor, userId, async (transaction, employee, now) => {
     await deleteFaceTemplate(transaction, employee);
     await updateTrustedInstallation(transaction, { ...employee, installationHash: null });
-    await updateFaceApproval(transaction, employee, null);
+    await clearFaceApproval(transaction, employee);
     await deleteUserTokens(transaction, userId);
     await recordAuditEvent(transaction, actor, { action: 'face.reset', targetId: userId, at: now });
   });

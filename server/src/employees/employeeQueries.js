@@ -1,9 +1,10 @@
 import { resolvePermissions } from '@tenlo/domain/permissions';
 
 // Parameter $1 is the current time and $2 the company. An erased account is no longer an employee.
-// An approval is pending while a sign-in waits at the `face_approval` access stage.
+// An installation is waiting while its sign-in is at the `face_approval` access stage.
 const EMPLOYEES = `(
   SELECT u.id, u.id AS user_id, u.company_id, u.name, u.email, u.status, u.created_at,
+         u.locale, u.data_consent_at, u.face_consent,
          u.role_id, r.name AS role_name, r.permissions AS role_permissions, u.permission_overrides,
          CASE WHEN u.face_approval_expires_at > $1 THEN u.face_approval_expires_at END
            AS face_approval_expires_at,
@@ -11,17 +12,28 @@ const EMPLOYEES = `(
          CASE
            WHEN u.face_template_ref IS NOT NULL THEN 'enrolled'
            WHEN NOT u.face_consent THEN 'no_consent'
+           WHEN waiting.installation_count > 0 THEN 'approval_pending'
            WHEN u.face_approval_expires_at > $1 THEN 'approved'
-           WHEN EXISTS (SELECT FROM app_tokens t
-                        WHERE t.user_id = u.id AND t.expires_at > $1
-                          AND t.installation_hash IS DISTINCT FROM u.trusted_installation_hash)
-             THEN 'approval_pending'
            ELSE 'not_enrolled'
          END AS face_status,
+         waiting.installation_count AS waiting_installation_count,
+         waiting.installation_hashes AS waiting_installation_hashes,
+         waiting.signed_in_at AS approval_requested_at,
          ARRAY(SELECT json_build_object('id', s.id, 'name', s.name)
                FROM user_stores a JOIN stores s ON s.id = a.store_id
                WHERE a.user_id = u.id ORDER BY fold_text(s.name)) AS stores
-  FROM users u JOIN roles r ON r.id = u.role_id
+  FROM users u
+  JOIN roles r ON r.id = u.role_id
+  CROSS JOIN LATERAL (
+    SELECT count(DISTINCT t.installation_hash) AS installation_count,
+           array_agg(DISTINCT t.installation_hash) AS installation_hashes,
+           max(t.created_at) AS signed_in_at
+    FROM app_tokens t
+    WHERE t.user_id = u.id AND t.expires_at > $1 AND u.face_consent AND u.face_template_ref IS NULL
+      AND t.installation_hash IS DISTINCT FROM u.trusted_installation_hash
+      AND (t.installation_hash IS DISTINCT FROM u.approved_installation_hash
+           OR u.face_approval_expires_at <= $1)
+  ) waiting
   WHERE u.company_id = $2 AND u.email IS NOT NULL
 ) employees`;
 
@@ -48,8 +60,8 @@ export async function selectEmployees(executor, companyId, filter, now) {
 }
 
 export function countFaceApprovals(executor, companyId, now) {
-  return executor.queryRow(
-    `SELECT count(*) AS face_approval_count FROM ${EMPLOYEES} WHERE face_status = 'approval_pending'`,
+  return executor.queryValue(
+    `SELECT count(*) FROM ${EMPLOYEES} WHERE face_status = 'approval_pending'`,
     [now, companyId],
   );
 }
@@ -66,10 +78,10 @@ export function updatePermissionOverrides(executor, { companyId, userId }, overr
   );
 }
 
-export function deleteOtherUserStores(executor, { companyId, userId }, keptStoreIds) {
+export function deleteOtherUserStores(executor, { companyId, userId }, excludedStoreIds) {
   return executor.execute(
     'DELETE FROM user_stores WHERE company_id = $1 AND user_id = $2 AND store_id <> ALL ($3)',
-    [companyId, userId, keptStoreIds],
+    [companyId, userId, excludedStoreIds],
   );
 }
 

@@ -1,3 +1,4 @@
+import { requestEmployeeDeletion } from '../deletionRequests/deletionRequestService.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { removeBackOfficePasskey, updateEmployeeAccess } from './employeeAccessService.js';
 import { approveFaceEnrollment, resetFace } from './employeeFaceService.js';
@@ -45,7 +46,7 @@ export async function registerEmployeeRoutes(server, { context }) {
   server.post('/employees/:id/face-approval', {
     config: { access: 'administrator' },
     schema: {
-      summary: 'Allow one face enrollment within 24 hours',
+      summary: 'Allow the waiting installation one face enrollment within 24 hours',
       params: idParamsSchema,
       response: { 200: employeeSchema },
     },
@@ -60,6 +61,16 @@ export async function registerEmployeeRoutes(server, { context }) {
       response: { 200: employeeSchema },
     },
     handler: ({ actor, params }) => resetFace(context, actor, params.id),
+  });
+
+  server.post('/employees/:id/deletion', {
+    config: { access: 'administrator' },
+    schema: {
+      summary: 'File a deletion request for an employee',
+      params: idParamsSchema,
+      response: { 200: employeeSchema },
+    },
+    handler: ({ actor, params }) => requestEmployeeDeletion(context, actor, params.id),
   });
 
   server.delete('/employees/:id/passkeys/:passkeyId', {

@@ -19,6 +19,8 @@ const employeeSummarySchema = z.object({
   permissions: z.array(z.enum(PERMISSIONS)),
   status: z.enum(EMPLOYEE_STATUSES),
   faceStatus: z.enum(FACE_STATUSES),
+  waitingInstallationCount: z.number().describe('App installations that wait for a face approval'),
+  approvalRequestedAt: z.date().nullable().describe('The latest sign-in of those installations'),
   faceApprovalExpiresAt: z.date().nullable(),
   faceLockedUntil: z.date().nullable(),
   createdAt: z.date(),

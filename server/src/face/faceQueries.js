@@ -13,6 +13,7 @@ export function insertFaceTemplate(
      UPDATE users
      SET face_template_ref = (SELECT id FROM template),
          trusted_installation_hash = NULL,
+         approved_installation_hash = NULL,
          face_approval_expires_at = NULL
      WHERE company_id = $1 AND id = $2`,
     [companyId, userId, modelVersion, ciphertext, now],
@@ -40,11 +41,20 @@ export function updateTrustedInstallation(executor, { companyId, userId, install
   );
 }
 
-export function updateFaceApproval(executor, { companyId, userId }, expiresAt) {
+export function updateFaceApproval(
+  executor,
+  { companyId, userId },
+  { installationHash, expiresAt },
+) {
   return executor.execute(
-    'UPDATE users SET face_approval_expires_at = $3 WHERE company_id = $1 AND id = $2',
-    [companyId, userId, expiresAt],
+    `UPDATE users SET approved_installation_hash = $3, face_approval_expires_at = $4
+     WHERE company_id = $1 AND id = $2`,
+    [companyId, userId, installationHash, expiresAt],
   );
+}
+
+export function clearFaceApproval(executor, user) {
+  return updateFaceApproval(executor, user, { installationHash: null, expiresAt: null });
 }
 
 export function updateFaceLockout(executor, { companyId, userId }, lockedUntil) {

@@ -5,7 +5,7 @@ import { recordAuditEvent } from '../audit/auditService.js';
 import { lockActor } from '../auth/actorService.js';
 import { updateFaceCheckExpiry } from '../auth/tokenQueries.js';
 import { buildSecurityNoticeEmail } from '../mail/emails.js';
-import { assertJpeg } from '../photos/assertJpeg.js';
+import { assertJpeg } from '../photos/jpegInput.js';
 import { decryptBytes, encryptBytes } from '../security/encryption.js';
 import { reserveAttempt, runAttempt } from './faceAttemptService.js';
 import { findFaceTemplate, insertFaceTemplate } from './faceQueries.js';
@@ -52,7 +52,7 @@ export async function verifyFace(context, actor, frames) {
   return outcome;
 }
 
-function assertFrames(frames) {
+export function assertFrames(frames) {
   return Promise.all(
     frames.map((frame, index) =>
       assertJpeg(frame, { field: `frames.${index}`, maxBytes: LIMITS.frameBytes }),

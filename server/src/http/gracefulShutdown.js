@@ -1,6 +1,11 @@
+import { SECOND_MS } from '@tenlo/domain/durations';
+
+const SHUTDOWN_TIMEOUT_MS = 20 * SECOND_MS;
+
 /**
- * Closes every connection once shutdown has started and the last request has finished. Node would
- * otherwise wait for connections that were busy when it started, or that never sent a request.
+ * Closes every connection once shutdown has started and the last request has finished, or at the
+ * timeout. Node would otherwise wait for connections that were busy when it started, or that never
+ * sent a request.
  */
 export function closeConnectionsOnShutdown(server) {
   const httpServer = server.server;
@@ -21,6 +26,7 @@ export function closeConnectionsOnShutdown(server) {
 
   server.addHook('preClose', async () => {
     isShuttingDown = true;
+    setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
     closeConnectionsIfDrained();
   });
 }

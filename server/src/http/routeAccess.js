@@ -1,8 +1,12 @@
+import { SECOND_MS } from '@tenlo/domain/durations';
 import { ApiError } from '@tenlo/domain/errors';
+
+const MAX_ACTOR_AGE_MS = SECOND_MS;
 
 /**
  * Makes every route in `scope` declare `config.access`: `public`, or a key of `guards`. The guard
- * runs before the body is read, and its result becomes `request.actor`.
+ * runs before the body is read, and its result becomes `request.actor`. It runs again after a body
+ * that arrived slowly, since access may have ended in the meantime.
  */
 export function enforceRouteAccess(scope, guards) {
   scope.decorateRequest('actor', null);
@@ -15,7 +19,11 @@ export function enforceRouteAccess(scope, guards) {
     const authorizeRequest = async (request) => {
       request.actor = await guards[access](request);
     };
+    const reauthorizeSlowRequest = async (request, reply) => {
+      if (reply.elapsedTime > MAX_ACTOR_AGE_MS) await authorizeRequest(request);
+    };
     route.onRequest = [authorizeRequest, route.onRequest ?? []].flat();
+    route.preHandler = [reauthorizeSlowRequest, route.preHandler ?? []].flat();
   });
 }
 

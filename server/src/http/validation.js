@@ -13,7 +13,15 @@ export function parseInput(schema, input) {
   throw new ApiError(params?.reason ?? 'invalid_request', `${field}: ${message}`, { field });
 }
 
-/** Fastify's validator compiler for zod schemas. */
-export function compileValidator({ schema }) {
-  return (input) => ({ value: parseInput(schema, input) });
+/** Fastify's validator compiler for zod schemas. A missing body counts as `{}`. */
+export function compileValidator({ schema, httpPart }) {
+  if (httpPart === 'querystring') {
+    return (query) => ({ value: parseInput(schema, omitEmptyParameters(query)) });
+  }
+  return (input) => ({ value: parseInput(schema, input ?? {}) });
+}
+
+/** `?status=` means the same as no `status`. */
+function omitEmptyParameters(query) {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }

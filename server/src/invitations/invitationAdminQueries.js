@@ -37,8 +37,8 @@ export function selectInvitations(executor, companyId, filter, now) {
 }
 
 export function countUndeliveredInvitations(executor, companyId, now) {
-  return executor.queryRow(
-    `SELECT count(*) AS undelivered_invitation_count FROM ${INVITATIONS} WHERE ${IS_UNDELIVERED}`,
-    [now, companyId],
-  );
+  return executor.queryValue(`SELECT count(*) FROM ${INVITATIONS} WHERE ${IS_UNDELIVERED}`, [
+    now,
+    companyId,
+  ]);
 }

@@ -33,6 +33,7 @@ export async function listInvitations({ database, clock }, actor, filter) {
 
 export async function inviteEmployee(context, actor, input) {
   const { companyId } = actor;
+  assertCompanyLocale(actor.companyLocales, input.locale);
   const { id } = await createInvitation(context, actor, input, async (transaction, now) => {
     await assertValidAssignment(transaction, companyId, input);
     await assertEmailAvailable(transaction, companyId, { email: input.email }, now);
@@ -88,6 +89,13 @@ async function lockExistingInvitation(transaction, companyId, invitationId) {
 
 function assertPendingOrExpired(invitation, now) {
   if (getInvitationStatus(invitation, now) !== 'expired') assertInvitationPending(invitation, now);
+}
+
+function assertCompanyLocale(companyLocales, locale) {
+  if (!companyLocales.includes(locale)) {
+    const message = `locale: must be one of ${companyLocales.join(', ')}, received ${locale}`;
+    throw new ApiError('invalid_request', message, { field: 'locale' });
+  }
 }
 
 /** Only an administrator can do any work without a store. */

@@ -1,5 +1,5 @@
 import { invitationCodeSchema, invitationSummarySchema } from './invitationSchemas.js';
-import { redeemInvitation } from './invitationService.js';
+import { loadPendingInvitation } from './invitationService.js';
 
 export async function registerInvitationRoutes(server, { context }) {
   server.post('/invitations/redeem', {
@@ -9,6 +9,6 @@ export async function registerInvitationRoutes(server, { context }) {
       body: invitationCodeSchema,
       response: { 200: invitationSummarySchema },
     },
-    handler: ({ body, ip }) => redeemInvitation(context, body.code, ip),
+    handler: ({ body, ip }) => loadPendingInvitation(context, body.code, ip),
   });
 }

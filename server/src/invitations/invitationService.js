@@ -44,10 +44,10 @@ export async function createInvitation(context, actor, input, checkPreconditions
 }
 
 /** Returns the pending invitation that has `code`, without consuming it. */
-export async function redeemInvitation(context, code, clientAddress) {
+export async function loadPendingInvitation(context, code, clientAddress) {
   const invitation = await limitFailedAttempts(
     context,
-    RATE_LIMITS.wrongCodes,
+    RATE_LIMITS.invalidCodes,
     clientAddress,
     (transaction) => findInvitationByCode(transaction, hashWithKey(context.config, code)),
   );

@@ -20,17 +20,27 @@ export const EMAIL_TEXTS = {
       note: 'Do not share it with anyone. If you did not ask for it, you can ignore this email.',
     },
     securityNote: 'If this was not you, tell your administrator right away.',
-    faceEnrolled: {
-      subject: 'Your face was set up in Tenlo',
-      body: 'You will use it to confirm that it is you when you sign in. You can withdraw your consent at any time from Profile.',
-    },
-    faceRevoked: {
-      subject: 'Your face was removed from Tenlo',
-      body: 'You withdrew your consent, so we erased your face data and signed you out on every phone. To use Tenlo again, sign in and give your consent.',
-    },
-    passkeyAdded: {
-      subject: 'A passkey was added to your Tenlo account',
-      body: 'You can now sign in with it. You can see and remove your passkeys from Profile.',
+    securityNotices: {
+      faceEnrolled: {
+        subject: 'Your face was set up in Tenlo',
+        body: 'You will use it to confirm that it is you when you sign in. You can withdraw your consent at any time from Profile.',
+      },
+      faceRevoked: {
+        subject: 'Your face was removed from Tenlo',
+        body: 'You withdrew your consent, so we erased your face data and signed you out on every phone. To use Tenlo again, sign in and give your consent.',
+      },
+      passkeyAdded: {
+        subject: 'A passkey was added to your Tenlo account',
+        body: 'You can now sign in with it. You can see and remove your passkeys from Profile.',
+      },
+      backOfficePasskeyAdded: {
+        subject: 'A passkey was added for the Tenlo back office',
+        body: 'It opens the back office as you. Any administrator can remove it from your page under Employees.',
+      },
+      deletionRequested: {
+        subject: 'We received your request to delete your Tenlo account',
+        body: 'Your account is disabled and your face data is erased. An administrator will now erase your name, email address and passkeys.',
+      },
     },
   },
   es: {
@@ -54,17 +64,27 @@ export const EMAIL_TEXTS = {
       note: 'No lo compartas con nadie. Si no lo pediste, puedes ignorar este correo.',
     },
     securityNote: 'Si no fuiste tú, avisa de inmediato a tu administrador.',
-    faceEnrolled: {
-      subject: 'Registraste tu rostro en Tenlo',
-      body: 'Lo usarás para confirmar que eres tú al iniciar sesión. Puedes retirar tu consentimiento cuando quieras desde Perfil.',
-    },
-    faceRevoked: {
-      subject: 'Eliminamos tu rostro de Tenlo',
-      body: 'Retiraste tu consentimiento, así que borramos los datos de tu rostro y cerramos tu sesión en todos los teléfonos. Para volver a usar Tenlo, inicia sesión y da tu consentimiento.',
-    },
-    passkeyAdded: {
-      subject: 'Se agregó una llave de acceso a tu cuenta de Tenlo',
-      body: 'Ya puedes iniciar sesión con ella. Puedes ver y eliminar tus llaves de acceso desde Perfil.',
+    securityNotices: {
+      faceEnrolled: {
+        subject: 'Registraste tu rostro en Tenlo',
+        body: 'Lo usarás para confirmar que eres tú al iniciar sesión. Puedes retirar tu consentimiento cuando quieras desde Perfil.',
+      },
+      faceRevoked: {
+        subject: 'Eliminamos tu rostro de Tenlo',
+        body: 'Retiraste tu consentimiento, así que borramos los datos de tu rostro y cerramos tu sesión en todos los teléfonos. Para volver a usar Tenlo, inicia sesión y da tu consentimiento.',
+      },
+      passkeyAdded: {
+        subject: 'Se agregó una llave de acceso a tu cuenta de Tenlo',
+        body: 'Ya puedes iniciar sesión con ella. Puedes ver y eliminar tus llaves de acceso desde Perfil.',
+      },
+      backOfficePasskeyAdded: {
+        subject: 'Se agregó una llave de acceso para administrar Tenlo',
+        body: 'Con ella se entra al panel de administración a tu nombre. Cualquier administrador puede eliminarla desde tu página en Empleados.',
+      },
+      deletionRequested: {
+        subject: 'Recibimos tu solicitud para eliminar tu cuenta de Tenlo',
+        body: 'Desactivamos tu cuenta y borramos los datos de tu rostro. Ahora un administrador borrará tu nombre, tu correo y tus llaves de acceso.',
+      },
     },
   },
 };

@@ -13,10 +13,10 @@ export function buildSignInCodeEmail(recipient, code) {
   return buildEmail(recipient, { ...EMAIL_TEXTS[recipient.locale].signInCode, code });
 }
 
-/** `eventName` is `faceEnrolled`, `faceRevoked` or `passkeyAdded`. */
+/** `eventName` is a key of `securityNotices` in EMAIL_TEXTS. */
 export function buildSecurityNoticeEmail(recipient, eventName) {
   const texts = EMAIL_TEXTS[recipient.locale];
-  const { subject, body } = texts[eventName];
+  const { subject, body } = texts.securityNotices[eventName];
   return buildEmail(recipient, { subject, heading: subject, body, note: texts.securityNote });
 }
 

@@ -13,10 +13,18 @@ export async function deleteExpiredRows(executor, now) {
   }
 }
 
+/** An invitation that nobody accepted holds the address of a person who is not a user. */
+export function deleteUnusedInvitations(executor, expiredBefore) {
+  const statement = "DELETE FROM invitations WHERE status <> 'accepted' AND expires_at <= $1";
+  return executor.execute(statement, [expiredBefore]);
+}
+
 /** Stores the expiries that reads already derive, which keeps the partial indexes small. */
 export async function updateOverdueRows(executor, now) {
   await executor.execute(
-    `UPDATE commands SET state = 'expired' WHERE state = 'pending' AND expires_at <= $1`,
+    // This statement holds no device lock, so waiting for a row could deadlock with a request.
+    `UPDATE commands SET state = 'expired' WHERE id IN (
+       SELECT id FROM commands WHERE state = 'pending' AND expires_at <= $1 FOR UPDATE SKIP LOCKED)`,
     [now],
   );
   await executor.execute(

@@ -2,7 +2,7 @@ import { DEVICE_IDS_BY_CONDITION } from '../devices/deviceConditions.js';
 
 const CHART_DAY_COUNT = 30;
 
-export function findCompanyFigures(executor, companyId, timeZone, now) {
+export function findCompanyMetrics(executor, companyId, timeZone, now) {
   return executor.queryRow(
     `SELECT json_build_object(
               'hasStore', EXISTS (SELECT FROM stores WHERE company_id = $2),
@@ -23,14 +23,12 @@ export function findCompanyFigures(executor, companyId, timeZone, now) {
   );
 }
 
-export async function countDevicesInCondition(executor, companyId, condition, now) {
-  const { deviceCount } = await executor.queryRow(
+export function countDevicesInCondition(executor, companyId, condition, now) {
+  return executor.queryValue(
     // Not every condition reads $1, and PostgreSQL refuses a parameter that has no type.
-    `SELECT count(*) AS device_count, $1::timestamptz AS counted_at
-     FROM (${DEVICE_IDS_BY_CONDITION[condition]}) matches`,
+    `SELECT count(*), $1::timestamptz FROM (${DEVICE_IDS_BY_CONDITION[condition]}) matches`,
     [now, companyId],
   );
-  return deviceCount;
 }
 
 /** Completed enrollments per calendar day of `timeZone`, today last. */

@@ -8,7 +8,7 @@ import { countUndeliveredInvitations } from '../invitations/invitationAdminQueri
 import {
   countDailyEnrollments,
   countDevicesInCondition,
-  findCompanyFigures,
+  findCompanyMetrics,
 } from './overviewQueries.js';
 
 const RECENT_DEVICE_COUNT = 5;
@@ -19,31 +19,34 @@ export async function getOverview(context, actor, timeZone) {
   const { companyId } = actor;
   const now = clock.now();
 
-  const [statusCounts, attentionCounts, enrollments, { devices }, ...figures] = await Promise.all([
-    countCompanyDevices(database, companyId, now),
-    getAttentionCounts(database, companyId, now),
-    countDailyEnrollments(database, companyId, timeZone, now),
-    listCompanyDevices(context, actor, { q: '', limit: RECENT_DEVICE_COUNT }),
-    findCompanyFigures(database, companyId, timeZone, now),
-    countFaceApprovals(database, companyId, now),
-    countUndeliveredInvitations(database, companyId, now),
-    countRefusedTacs(database, companyId),
-  ]).catch((error) => {
+  const { metrics, recentPage, ...counts } = await resolveProperties({
+    metrics: findCompanyMetrics(database, companyId, timeZone, now),
+    recentPage: listCompanyDevices(context, actor, { q: '', limit: RECENT_DEVICE_COUNT }),
+    statusCounts: countCompanyDevices(database, companyId, now),
+    attentionCounts: getAttentionCounts(database, companyId, now),
+    enrollments: countDailyEnrollments(database, companyId, timeZone, now),
+    faceApprovalCount: countFaceApprovals(database, companyId, now),
+    undeliveredInvitationCount: countUndeliveredInvitations(database, companyId, now),
+    refusedTacCount: countRefusedTacs(database, companyId),
+  }).catch((error) => {
     if (error.code !== INVALID_PARAMETER_SQLSTATE) throw error;
-    throw new ApiError('invalid_request', `timeZone: ${timeZone} is unknown`, {
-      field: 'timeZone',
-    });
+    const message = `timeZone: ${timeZone} is unknown`;
+    throw new ApiError('invalid_request', message, { field: 'timeZone' });
   });
-  return Object.assign(
-    { statusCounts, attentionCounts, enrollments, recentDevices: devices },
-    ...figures,
-  );
+  return { ...metrics, ...counts, recentDevices: recentPage.devices };
 }
 
-async function getAttentionCounts(executor, companyId, now) {
-  const pendingEntries = ATTENTION_CONDITIONS.map(async (condition) => [
-    condition,
-    await countDevicesInCondition(executor, companyId, condition, now),
-  ]);
-  return Object.fromEntries(await Promise.all(pendingEntries));
+function getAttentionCounts(executor, companyId, now) {
+  const pendingCounts = {};
+  for (const condition of ATTENTION_CONDITIONS) {
+    pendingCounts[condition] = countDevicesInCondition(executor, companyId, condition, now);
+  }
+  return resolveProperties(pendingCounts);
+}
+
+/** `Promise.all` for the values of an object. */
+async function resolveProperties(promisesByName) {
+  const names = Object.keys(promisesByName);
+  const values = await Promise.all(Object.values(promisesByName));
+  return Object.fromEntries(names.map((name, index) => [name, values[index]]));
 }

@@ -1,13 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { normalizeCode } from '@tenlo/domain/codes';
 import { z } from 'zod';
-import { localeSchema } from '../http/schemas.js';
 import { renderInvitationPage } from './renderInvitationPage.js';
 import { renderPrivacyPage } from './renderPrivacyPage.js';
 
 const HTML_CONTENT_TYPE = 'text/html; charset=utf-8';
 
-const pageQuerySchema = z.object({ locale: localeSchema.optional() });
+const pageQuerySchema = z.object({
+  locale: z.string().optional().describe('A language tag, such as `es` or `es-MX`'),
+});
 
 export async function registerPageRoutes(server, { context }) {
   const logo = await readFile(new URL('logo.svg', import.meta.url));
@@ -41,5 +42,6 @@ export async function registerPageRoutes(server, { context }) {
 }
 
 function getLocale({ query, headers }) {
-  return query.locale ?? (/^es\b/i.test(headers['accept-language'] ?? '') ? 'es' : 'en');
+  const languageTag = query.locale ?? headers['accept-language'] ?? '';
+  return /^es\b/i.test(languageTag) ? 'es' : 'en';
 }

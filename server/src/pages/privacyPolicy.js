@@ -30,7 +30,7 @@ export const PRIVACY_POLICY = {
       'Your choices': [
         'You can revoke face consent at any time in the app. That erases the numbers that describe your face and signs you out on every phone.',
         'You can request account deletion in the app. Your account is disabled and your face data is erased at once. An administrator then erases your name, email address, passkeys and face check results. The history of phones, actions and consent choices stays, without your name or email address. Erased data can remain in backups until your company replaces them.',
-        'To see or correct your data, or to ask a question, contact your company’s administrator.',
+        'To see or correct your data, to have your account deleted when you can no longer sign in, or to ask a question, contact your company’s administrator.',
       ],
     },
   },
@@ -62,7 +62,7 @@ export const PRIVACY_POLICY = {
       'Tus opciones': [
         'Puedes retirar el consentimiento para usar tu rostro cuando quieras, desde la app. Eso borra los números que lo describen y cierra tu sesión en todos los teléfonos.',
         'Puedes pedir la eliminación de tu cuenta desde la app. Tu cuenta se desactiva y los datos de tu rostro se borran de inmediato. Después, un administrador borra tu nombre, correo, llaves de acceso y resultados de verificación facial. El historial de teléfonos, acciones y consentimientos se conserva, sin tu nombre ni tu correo. Los datos borrados pueden seguir en los respaldos hasta que tu empresa los reemplace.',
-        'Para consultar o corregir tus datos, o si tienes dudas, habla con el administrador de tu empresa.',
+        'Para consultar o corregir tus datos, para eliminar tu cuenta si ya no puedes iniciar sesión, o si tienes dudas, habla con el administrador de tu empresa.',
       ],
     },
   },

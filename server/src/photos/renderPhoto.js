@@ -1,7 +1,6 @@
 import { LIMITS } from '@tenlo/domain/limits';
 import sharp from 'sharp';
-import { assertJpeg } from './assertJpeg.js';
-import { createInvalidImageError } from './jpegSignature.js';
+import { DECODE_OPTIONS, assertJpeg, createInvalidImageError } from './jpegInput.js';
 
 const THUMBNAIL_LONG_EDGE_PIXELS = 320;
 
@@ -18,8 +17,7 @@ export async function renderPhoto(bytes) {
 }
 
 function resizeImage(bytes, longEdge) {
-  // Some phone cameras write JPEGs that decode whole but raise libjpeg warnings.
-  return sharp(bytes, { autoOrient: true, failOn: 'error' })
+  return sharp(bytes, DECODE_OPTIONS)
     .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
     .jpeg()
     .toBuffer();

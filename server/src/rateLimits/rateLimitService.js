@@ -8,8 +8,8 @@ const WINDOW_MS = 15 * MINUTE_MS;
 
 export const RATE_LIMITS = {
   emailCodeRequests: { name: 'email code requests', maxEventCount: 5 },
-  wrongEmailCodes: { name: 'wrong email codes', maxEventCount: 5 },
-  wrongCodes: { name: 'wrong invitation and activation codes', maxEventCount: 20 },
+  invalidEmailCodes: { name: 'invalid email codes', maxEventCount: 5 },
+  invalidCodes: { name: 'invalid invitation and activation codes', maxEventCount: 20 },
 };
 
 /** Counts one event for `key`, or throws `rate_limited`. */

@@ -6,7 +6,7 @@ const SELECT_ROLES = `
           WHERE company_id = $1 AND role_id = roles.id AND status = 'active') AS employee_count
   FROM roles WHERE company_id = $1`;
 
-export function selectRoleSummaries(executor, companyId) {
+export function selectRoles(executor, companyId) {
   const statement = `${SELECT_ROLES} ORDER BY array_position($2, name)`;
   return executor.queryRows(statement, [companyId, ROLE_NAMES]);
 }

@@ -1,9 +1,9 @@
 import { createNotFoundError } from '@tenlo/domain/errors';
 import { recordAuditEvent } from '../audit/auditService.js';
-import { findRole, lockRole, selectRoleSummaries, updateRolePermissions } from './roleQueries.js';
+import { findRole, lockRole, selectRoles, updateRolePermissions } from './roleQueries.js';
 
 export async function listRoles({ database }, actor) {
-  return { roles: await selectRoleSummaries(database, actor.companyId) };
+  return { roles: await selectRoles(database, actor.companyId) };
 }
 
 export async function loadRole(executor, companyId, roleId) {

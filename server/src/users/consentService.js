@@ -2,7 +2,11 @@ import { recordAuditEvent } from '../audit/auditService.js';
 import { loadActor, lockActor } from '../auth/actorService.js';
 import { buildAccess } from '../auth/buildAccess.js';
 import { deleteUserTokens } from '../auth/tokenQueries.js';
-import { deleteFaceTemplate, updateTrustedInstallation } from '../face/faceQueries.js';
+import {
+  clearFaceApproval,
+  deleteFaceTemplate,
+  updateTrustedInstallation,
+} from '../face/faceQueries.js';
 import { buildSecurityNoticeEmail } from '../mail/emails.js';
 import { POLICY_VERSION } from '../pages/privacyPolicy.js';
 import { insertConsentRecord, updateUserConsent } from './userQueries.js';
@@ -17,17 +21,20 @@ export function revokeFaceConsent(context, actor) {
   return changeConsent(context, actor, { consent, alwaysSignOut: true });
 }
 
-/** Writes a consent with its record and audit event. Without face consent, erases the template. */
-export async function writeConsent(transaction, actor, consent, now) {
-  const { dataConsent, faceConsent, locale = actor.locale } = consent;
+/** Writes the consent of `user`, with its record and an audit event in the name of `actor`. */
+export async function writeConsent(transaction, actor, { user, consent }, now) {
+  const { dataConsent, faceConsent, locale = user.locale } = consent;
   const record = { dataConsent, faceConsent, locale, policyVersion: POLICY_VERSION };
 
-  if (!faceConsent) await deleteFaceTemplate(transaction, actor);
-  await updateUserConsent(transaction, actor, record, now);
-  await insertConsentRecord(transaction, actor.userId, record, now);
+  if (!faceConsent) {
+    await deleteFaceTemplate(transaction, user);
+    await clearFaceApproval(transaction, user);
+  }
+  await updateUserConsent(transaction, user, record, now);
+  await insertConsentRecord(transaction, user.userId, record, now);
   await recordAuditEvent(transaction, actor, {
-    action: getConsentAction(actor, faceConsent),
-    targetId: actor.userId,
+    action: getConsentAction(user, faceConsent),
+    targetId: user.userId,
     details: record,
     at: now,
   });
@@ -43,7 +50,7 @@ async function changeConsent(
     const actor = await lockActor(transaction, requestActor, now);
     const isRevocation = actor.faceConsent && !consent.faceConsent;
 
-    await writeConsent(transaction, actor, consent, now);
+    await writeConsent(transaction, actor, { user: actor, consent }, now);
     // A token that has passed a face check, however long ago, is on the employee's own phone.
     if (isRevocation && actor.faceCheckExpiresAt)
       await updateTrustedInstallation(transaction, actor);
@@ -57,7 +64,7 @@ async function changeConsent(
   return outcome.access;
 }
 
-function getConsentAction(actor, faceConsent) {
+function getConsentAction(user, faceConsent) {
   if (faceConsent) return 'consent.granted';
-  return actor.faceConsent ? 'consent.revoked' : 'consent.declined';
+  return user.faceConsent ? 'consent.revoked' : 'consent.declined';
 }

@@ -80,11 +80,3 @@ export function insertConsentRecord(executor, userId, record, now) {
     [userId, dataConsent, faceConsent, policyVersion, locale, now],
   );
 }
-
-export function insertDeletionRequest(executor, { companyId, userId }, now) {
-  return executor.queryRow(
-    `INSERT INTO deletion_requests (company_id, user_id, requested_at) VALUES ($1, $2, $3)
-     RETURNING id, user_id, requested_at, state`,
-    [companyId, userId, now],
-  );
-}

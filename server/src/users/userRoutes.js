@@ -1,4 +1,5 @@
 import { buildAccess } from '../auth/buildAccess.js';
+import { requestOwnDeletion } from '../deletionRequests/deletionRequestService.js';
 import { emptyResponseSchema } from '../http/schemas.js';
 import { revokeFaceConsent, saveConsent } from './consentService.js';
 import {
@@ -7,7 +8,7 @@ import {
   deletionRequestSchema,
   preferencesSchema,
 } from './userSchemas.js';
-import { requestDeletion, savePreferences } from './userService.js';
+import { savePreferences } from './userService.js';
 
 export async function registerUserRoutes(server, { context }) {
   server.get('/me', {
@@ -49,7 +50,7 @@ export async function registerUserRoutes(server, { context }) {
     config: { access: 'signed_in' },
     schema: { summary: 'Request account deletion', response: { 202: deletionRequestSchema } },
     async handler({ actor }, reply) {
-      const deletionRequest = await requestDeletion(context, actor);
+      const deletionRequest = await requestOwnDeletion(context, actor);
       return reply.status(202).send(deletionRequest);
     },
   });

@@ -1,4 +1,5 @@
 import { ACCESS_STAGES, THEMES } from '@tenlo/domain/access';
+import { EMPLOYEE_STATUSES } from '@tenlo/domain/backOffice';
 import { PERMISSIONS, ROLE_NAMES } from '@tenlo/domain/permissions';
 import { z } from 'zod';
 import { localeSchema } from '../http/schemas.js';
@@ -19,7 +20,7 @@ const userSchema = z
     faceConsent: z.boolean(),
     faceConsentAt: z.date().nullable(),
     faceTemplateRef: z.string().nullable(),
-    status: z.enum(['active', 'disabled', 'deletion_requested']),
+    status: z.enum(EMPLOYEE_STATUSES),
     locale: localeSchema,
     theme: z.enum(THEMES),
   })

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { requestEmailCode } from '@tenlo/dev/testing/accountFactories.js';
+import { readEmails, requestEmailCode } from '@tenlo/dev/testing/accountFactories.js';
 import { openBackOffice } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { createAuthenticator } from '@tenlo/dev/testing/createAuthenticator.js';
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
@@ -145,4 +145,40 @@ test('does not enable an account whose deletion is requested', async () => {
     422,
     'invalid_transition',
   );
+});
+
+test('emails the employee who files a request', async () => {
+  const { employee } = await createCompanyWithEmployee(server, { locale: 'en' });
+
+  await fileRequest(employee);
+
+  const [{ subject }] = await readEmails(server, employee.email);
+  assert.equal(subject, 'We received your request to delete your Tenlo account');
+});
+
+test('lets an administrator file a request for a disabled employee', async () => {
+  const { administrator, employee } = await createCompanyWithEmployee(server);
+  await requireSuccess(updateEmployee(administrator, employee, { status: 'disabled' }));
+
+  await requireSuccess(administrator.post(`/employees/${employee.user.id}/deletion`));
+
+  assert.deepEqual(await readField(administrator, '/deletion-requests', 'userId'), [
+    employee.user.id,
+  ]);
+});
+
+test('withdraws face consent when an administrator files the request', async () => {
+  const { administrator, employee } = await createCompanyWithEmployee(server);
+
+  const { body } = await administrator.post(`/employees/${employee.user.id}/deletion`);
+
+  assert.equal(body.faceStatus, 'no_consent');
+});
+
+test('files no request for the last administrator', async () => {
+  const administrator = await createCompany(server);
+
+  const response = await administrator.post(`/employees/${administrator.user.id}/deletion`);
+
+  assertError(response, 409, 'last_administrator');
 });

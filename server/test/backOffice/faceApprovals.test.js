@@ -11,19 +11,14 @@ import { createSetupLink, signInAdministrator } from '@tenlo/dev/testing/backOff
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
 import { SAMPLE_FRAMES } from '@tenlo/dev/testing/sampleJpeg.js';
+import { createUnapprovedEmployee } from '@tenlo/dev/testing/stageFactories.js';
 import { LIFETIMES_MS } from '@tenlo/domain/durations';
 import { setUpServer } from '../support/setUpServer.js';
-import { readBody } from './support.js';
+import { readBody, updateEmployee } from './support.js';
 
 const server = await setUpServer();
 
-/** An employee who has consented, and has signed in on a phone that did not create the account. */
-async function createWaitingEmployee() {
-  const { email } = await createAccount(server, 'associate');
-  const employee = await signIn(server, { email });
-  await giveConsent(employee);
-  return employee;
-}
+const createWaitingEmployee = () => createUnapprovedEmployee(server, 'associate');
 
 async function readFaceStatus({ user }) {
   const administrator = await signInAdministrator(server);
@@ -84,6 +79,61 @@ test('lets an approved employee enroll', async () => {
     (await employee.post('/face/enroll', { frames: SAMPLE_FRAMES })).body.result,
     'pass',
   );
+});
+
+test('does not extend an approval to another installation', async () => {
+  const employee = await createWaitingEmployee();
+  await requireSuccess(approveFace(employee));
+
+  const otherInstallation = await signIn(server, { email: employee.email });
+
+  assert.equal(await readAccessStage(otherInstallation), 'face_approval');
+});
+
+test('keeps an approval when the same installation signs in again', async () => {
+  const employee = await createWaitingEmployee();
+  await requireSuccess(approveFace(employee));
+
+  const newSignIn = await signIn(server, employee);
+
+  assert.equal(await readAccessStage(newSignIn), 'face_enrollment');
+});
+
+test('refuses to approve while two installations wait', async () => {
+  const employee = await createWaitingEmployee();
+  await signIn(server, { email: employee.email });
+
+  const response = await approveFace(employee);
+
+  assertError(response, 422, 'invalid_transition');
+  assert.equal(response.body.waitingInstallationCount, 2);
+});
+
+test('refuses to approve while no installation waits', async () => {
+  const employee = await createAccount(server, 'associate');
+
+  assertError(await approveFace(employee), 422, 'invalid_transition');
+});
+
+test('withdraws an approval when consent is revoked', async () => {
+  const employee = await createWaitingEmployee();
+  await requireSuccess(approveFace(employee));
+
+  await requireSuccess(employee.delete('/me/face'));
+
+  const { accessStage } = await giveConsent(await signIn(server, employee));
+  assert.equal(accessStage, 'face_approval');
+});
+
+test('withdraws an approval when the employee is disabled', async () => {
+  const employee = await createWaitingEmployee();
+  await requireSuccess(approveFace(employee));
+
+  const { body } = await updateEmployee(await signInAdministrator(server), employee, {
+    status: 'disabled',
+  });
+
+  assert.equal(body.faceApprovalExpiresAt, null);
 });
 
 test('refuses to approve an enrolled employee', async () => {

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { advanceClock, createAccount, signInAs } from '@tenlo/dev/testing/accountFactories.js';
+import {
+  advanceClock,
+  createAccount,
+  readEmails,
+  signInAs,
+} from '@tenlo/dev/testing/accountFactories.js';
 import {
   adoptSession,
   createBackOfficeClient,
@@ -85,6 +90,25 @@ test('does not restore the link of an administrator who is disabled and enabled 
   await requireSuccess(updateEmployee(administrator, owner, { status: 'active' }));
 
   assertError(await visitor.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
+});
+
+test('ends a link when the administrator who created it is disabled', async () => {
+  const creator = await signInAdministrator(server);
+  const owner = await signInAdministrator(server);
+  const token = await requestSetupToken(creator, owner);
+
+  await requireSuccess(updateEmployee(owner, creator, { status: 'disabled' }));
+
+  assertError(await visitor.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
+});
+
+test('emails the owner of a link when its passkey is registered', async () => {
+  const { token, email } = await createSetupLink(server, { companyIndex: 1 });
+
+  await requireSuccess(completeSetup(server, token));
+
+  const [{ subject }] = await readEmails(server, email);
+  assert.equal(subject, 'A passkey was added for the Tenlo back office');
 });
 
 test('creates no link for a supervisor', async () => {

@@ -54,13 +54,19 @@ function generateInputs(route) {
   );
 }
 
-async function createAuthorizedClient({ access }) {
-  if (access === 'administrator')
+const { deviceToken } = await connectPhone(
+  server,
+  fixture.employee,
+  await enrollDevice(fixture.employee),
+);
+
+function createAuthorizedClient({ access }) {
+  if (access === 'public') return createHttpClient(server.url);
+  if (access === 'agent') return createHttpClient(server.url, { token: deviceToken });
+  if (access === 'administrator') {
     return createCookieClient(server, fixture.administrator.cookie.value);
-  const employee = await signInAs(server, 'admin');
-  if (access !== 'agent') return employee;
-  const { deviceToken } = await connectPhone(server, employee, await enrollDevice(employee));
-  return createHttpClient(server.url, { token: deviceToken });
+  }
+  return signInAs(server, 'admin');
 }
 
 const resetRateLimits = () => server.context.database.execute('DELETE FROM rate_limit_events');

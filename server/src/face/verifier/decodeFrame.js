@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { createInvalidImageError } from '../../photos/jpegSignature.js';
+import { DECODE_OPTIONS, createInvalidImageError } from '../../photos/jpegInput.js';
 
 /** No model reads a crop larger than 256 pixels, so more pixels would only cost time. */
 const MAX_EDGE_PIXELS = 640;
@@ -9,7 +9,7 @@ sharp.cache(false);
 
 /** Decodes a JPEG to upright RGB bytes: `{ data, width, height }`. */
 export async function decodeFrame(jpeg, field) {
-  const { data, info } = await sharp(jpeg, { autoOrient: true })
+  const { data, info } = await sharp(jpeg, DECODE_OPTIONS)
     .resize(MAX_EDGE_PIXELS, MAX_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .toColourspace('srgb')
     .raw()
