@@ -14,13 +14,13 @@ CREATE TABLE blocklist_entries (
   company_id uuid NOT NULL REFERENCES companies,
   imei imei NOT NULL,
   note text,
-  -- fold_text(note), stored because folding 500,000 notes for each search takes too long.
-  folded_note text,
+  -- normalizeSearchText(note), stored because normalizing 500,000 notes per search takes too long.
+  search_text text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (company_id, imei)
 );
 CREATE INDEX blocklist_entries_by_date ON blocklist_entries (company_id, created_at, imei)
-  INCLUDE (folded_note);
+  INCLUDE (search_text);
 
 -- TACs that a store tried to enroll and that were refused as unknown_model.
 CREATE TABLE refused_tacs (

@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@tenlo/domain/search';
 import { acquireAdvisoryLock } from '../database/advisoryLocks.js';
 
 /** Two transactions that insert the same keys in different orders would otherwise deadlock. */
@@ -35,11 +36,16 @@ export function insertSupportedTacs(executor, companyId, entries) {
 
 /** Inserts `{ imei, note }` entries, skips listed IMEIs, and returns the inserted count. */
 export function insertBlocklistEntries(executor, companyId, entries, now) {
+  const rows = entries.map(({ imei, note }) => ({
+    imei,
+    note,
+    search_text: normalizeSearchText(note ?? ''),
+  }));
   return executor.execute(
-    `INSERT INTO blocklist_entries (company_id, imei, note, folded_note, created_at)
-     SELECT $1, imei, note, fold_text(note), $3
-     FROM json_to_recordset($2) AS entry (imei text, note text)
+    `INSERT INTO blocklist_entries (company_id, imei, note, search_text, created_at)
+     SELECT $1, imei, note, search_text, $3
+     FROM json_to_recordset($2) AS entry (imei text, note text, search_text text)
      ON CONFLICT DO NOTHING`,
-    [companyId, JSON.stringify(entries), now],
+    [companyId, JSON.stringify(rows), now],
   );
 }
