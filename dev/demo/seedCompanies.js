@@ -5,18 +5,22 @@ import {
 import { createCompany } from '@tenlo/server/src/companies/companyService.js';
 import { selectRoles } from '@tenlo/server/src/roles/roleQueries.js';
 import { insertStore } from '@tenlo/server/src/stores/storeQueries.js';
+import { subtractBusinessDays } from './businessTime.js';
 import { BLOCKLISTED_IMEI, DEMO_COMPANIES, DEMO_MODELS } from './demoCompanies.js';
+
+const COMPANY_AGE_DAYS = 180;
 
 /** Creates each demo company that the database lacks, with its stores, catalogue and blocklist. */
 export function seedCompanies({ database, clock }) {
+  const createdAt = subtractBusinessDays(clock.now(), COMPANY_AGE_DAYS);
   return database.runTransaction(async (transaction) => {
     for (const [companyIndex, company] of DEMO_COMPANIES.entries()) {
       if (await findDemoCompany(transaction, companyIndex)) continue;
 
-      const { id } = await createCompany(transaction, company, clock.now());
+      const { id } = await createCompany(transaction, company, createdAt);
       for (const store of company.stores) await insertStore(transaction, id, store);
       await insertSupportedTacs(transaction, id, DEMO_MODELS);
-      await insertBlocklistEntries(transaction, id, [{ imei: BLOCKLISTED_IMEI }], clock.now());
+      await insertBlocklistEntries(transaction, id, [{ imei: BLOCKLISTED_IMEI }], createdAt);
     }
   });
 }

@@ -1,3 +1,8 @@
+import { DAY_MS } from './durations.js';
+
+/** A connected phone is out of contact once its last check-in is this old. */
+export const OUT_OF_CONTACT_MS = 7 * DAY_MS;
+
 /** Conditions of a device that the overview counts under "Needs attention". */
 export const ATTENTION_CONDITIONS = [
   'never_connected',

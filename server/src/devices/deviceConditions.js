@@ -1,3 +1,5 @@
+import { OUT_OF_CONTACT_MS } from '@tenlo/domain/backOffice';
+
 /** Devices with a command that failed or expired, and that nobody cancelled or sent again. */
 function buildUndeliveredSelect(commandPredicate) {
   return `
@@ -17,7 +19,7 @@ export const DEVICE_IDS_BY_CONDITION = {
   // A table scan: an index on last_check_in_at would slow down every check-in.
   out_of_contact: `
     SELECT device_id FROM device_agents
-    WHERE last_check_in_at <= $1::timestamptz - 7 * interval '24 hours'
+    WHERE last_check_in_at <= $1::timestamptz - interval '${OUT_OF_CONTACT_MS} milliseconds'
       AND managing_company_id = $2 AND connected_at IS NOT NULL`,
   // A customer stays locked until an unlock arrives, so this condition has no time limit.
   unlock_undelivered: buildUndeliveredSelect("type = 'unlock'"),
