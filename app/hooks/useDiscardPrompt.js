@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectDraft } from '../redux/draftSelectors';
+import { hasPhotos } from '../utils/hasPhotos';
 import { useDraftActions } from './useDraftActions';
 
 /** Discards a draft, after asking if it has photos to lose. `sheetProps` go to a DiscardSheet. */
@@ -14,7 +15,7 @@ export function useDiscardPrompt() {
 
   function requestDiscard(draft) {
     Keyboard.dismiss();
-    if (Object.keys(draft.photos).length > 0) setDraftId(draft.id);
+    if (hasPhotos(draft)) setDraftId(draft.id);
     else discardDraft(draft);
   }
 

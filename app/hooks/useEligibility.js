@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectUnsentDrafts } from '../redux/draftSelectors';
+import { selectIsImeiSent, selectUnsentDrafts } from '../redux/draftSelectors';
 import { modelIdentified } from '../redux/slices/drafts';
 import { selectManagedDeviceByImei } from '../redux/slices/inventoryCache';
 import { useIsOnline } from './useIsOnline';
@@ -12,12 +12,13 @@ import { useSession } from './useSession';
  * `result` is `checking`, `eligible`, `ineligible` (with `reason`), `duplicate_draft`, or `deferred`
  * when the server cannot be asked. `cachedDevice` is the store's device that has the IMEI.
  */
-export function useEligibility({ id: draftId, imei, sentFields }) {
+export function useEligibility({ id: draftId, imei }) {
   const dispatch = useDispatch();
   const { enrollmentService, haptics } = useServices();
   const { isReady } = useSession();
   const canAskServer = useIsOnline() && isReady;
   const cachedDevice = useSelector((state) => selectManagedDeviceByImei(state, imei));
+  const isImeiSent = useSelector((state) => selectIsImeiSent(state, imei));
   const isDuplicateDraft = useSelector(selectUnsentDrafts).some(
     (other) => other.id !== draftId && other.imei === imei,
   );
@@ -30,8 +31,8 @@ export function useEligibility({ id: draftId, imei, sentFields }) {
   });
 
   const reason = data ? data.reason : cachedDevice && 'already_enrolled';
-  // During a correction, the device that holds the IMEI is the draft's own.
-  const isOwnDevice = reason === 'already_enrolled' && sentFields?.imei === imei;
+  // Submission continues or abandons a device that a corrected or discarded draft left.
+  const isOwnDevice = reason === 'already_enrolled' && isImeiSent;
 
   function getResult() {
     if (isDuplicateDraft) return 'duplicate_draft';

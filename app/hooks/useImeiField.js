@@ -12,7 +12,10 @@ function formatInput(text) {
   return GROUPED_DIGITS.test(text) ? formatImei(getDigits(text)) : text;
 }
 
-/** `error` is a reason of `parseImei`. Too few digits are an error only after `finishEditing`. */
+/**
+ * `error` is a reason of `parseImei`. Too few digits are an error only after `finishEditing`.
+ * `digitCount` is null for text that is not a number.
+ */
 export function useImeiField(initialImei = '') {
   const [text, setText] = useState(formatImei(initialImei));
   const [isFinished, setIsFinished] = useState(false);
@@ -23,7 +26,7 @@ export function useImeiField(initialImei = '') {
     text,
     imei,
     error: isIncomplete ? undefined : error,
-    digitCount: getDigits(text).length,
+    digitCount: GROUPED_DIGITS.test(text) ? getDigits(text).length : null,
     changeText(nextText) {
       setText(formatInput(nextText));
       setIsFinished(false);

@@ -8,8 +8,11 @@ const BARCODE_TIMEOUT_MS = 4000;
 
 const SPECIFIC_HINTS = ['second_imei', 'sixteen_digits', 'checksum'];
 
-/** Calls `onImei` once for a valid IMEI in view. `hint` says why the last barcode was not one. */
-export function useImeiScan(onImei) {
+/**
+ * Calls `onImei` once for a valid IMEI in view, other than `ignoredImei`. `hint` says why the last
+ * barcode was not an IMEI.
+ */
+export function useImeiScan(onImei, ignoredImei) {
   const { haptics } = useServices();
   const [hint, setHint] = useState(null);
   const lastImeiRef = useRef(null);
@@ -29,7 +32,7 @@ export function useImeiScan(onImei) {
     scheduleReset();
     if (error) {
       setHint(SPECIFIC_HINTS.includes(error) ? error : 'not_imei');
-    } else if (imei !== lastImeiRef.current) {
+    } else if (imei !== lastImeiRef.current && imei !== ignoredImei) {
       lastImeiRef.current = imei;
       setHint(null);
       haptics.playSuccess();

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectOpenDraft } from '../redux/draftSelectors';
 import { addPhoto } from '../redux/draftThunks';
@@ -11,13 +11,20 @@ import { useSubmit } from './useSubmit';
 export function usePhotoCapture(initialKind) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { haptics } = useServices();
   const { id: draftId, photos = {} } = useSelector(selectOpenDraft) ?? {};
   const cameraRef = useRef(null);
   const [kind, setKind] = useState(initialKind);
   const [isPreviewing, setIsPreviewing] = useState(initialKind in photos);
 
+  // A screen over the camera can discard the draft, or validate another store.
+  useEffect(() => {
+    if (isFocused && !draftId) navigation.goBack();
+  }, [draftId, isFocused, navigation]);
+
   function selectKind(nextKind) {
+    if (capture.error) capture.reset();
     setKind(nextKind);
     setIsPreviewing(nextKind in photos);
   }

@@ -1,3 +1,4 @@
+import { getDeviceName } from '../utils/getDeviceName';
 import { describeError } from './describeError';
 
 /** Returns `{ title, message }` for the `rejection` of a draft. */
@@ -19,14 +20,17 @@ export function describeRejection({ reason, photoKind }, t) {
 /** Returns the `{ tone, title, message }` of a toast for the `outcomes` of `submitDrafts`. */
 export function describeOutcomes(outcomes, t) {
   const lateDiscard = outcomes.find(({ type }) => type === 'late_discard');
-  if (lateDiscard) {
-    return {
-      tone: 'warning',
-      title: t('drafts.outcome.lateDiscard.title'),
-      message: t('drafts.outcome.lateDiscard.message', lateDiscard.draft.sentFields),
-    };
-  }
+  if (lateDiscard) return describeLateDiscard(lateDiscard, t);
   return outcomes.length === 1 ? describeOutcome(outcomes[0], t) : summarizeOutcomes(outcomes, t);
+}
+
+function describeLateDiscard({ draft, device }, t) {
+  const { customerRef } = device ?? draft.sentFields;
+  return {
+    tone: 'warning',
+    title: t('drafts.outcome.lateDiscard.title'),
+    message: t('drafts.outcome.lateDiscard.message', { customerRef }),
+  };
 }
 
 function describeOutcome({ draft, device }, t) {
@@ -34,7 +38,7 @@ function describeOutcome({ draft, device }, t) {
     return {
       tone: 'success',
       title: t('drafts.outcome.confirmed'),
-      message: `${device.model} · ${device.customerRef}`,
+      message: `${getDeviceName(device)} · ${device.customerRef}`,
     };
   }
   return {

@@ -53,12 +53,23 @@ export function createStore(services) {
 }
 
 function trackWrites(keyValueStorage) {
+  const reads = new Map();
   const lastWrites = new Map();
+
+  // redux-persist takes a failed read for empty state, which must not replace the stored value.
+  async function writeItem(key, value) {
+    await reads.get(key);
+    await keyValueStorage.setItem(key, value);
+  }
+
   const storage = {
-    getItem: (key) => keyValueStorage.getItem(key),
+    getItem(key) {
+      reads.set(key, keyValueStorage.getItem(key));
+      return reads.get(key);
+    },
     removeItem: (key) => keyValueStorage.removeItem(key),
     setItem(key, value) {
-      lastWrites.set(key, keyValueStorage.setItem(key, value));
+      lastWrites.set(key, writeItem(key, value));
       return lastWrites.get(key);
     },
   };

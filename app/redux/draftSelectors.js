@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { hasPhotos } from '../utils/hasPhotos';
 import { selectSession } from './slices/session';
 
 /** The drafts of every user of this phone, newest first. */
@@ -23,15 +24,14 @@ export const selectOwnDrafts = createSelector(
 
 /** The user's enrollments, at any store, that have a photo and that the server has not confirmed. */
 export const selectUnsentDrafts = createSelector([selectOwnDrafts], (drafts) =>
-  drafts.filter((draft) => Object.keys(draft.photos).length > 0),
+  drafts.filter(hasPhotos),
 );
 
 export const selectUnsentDraftCount = (state) => selectUnsentDrafts(state).length;
 
-/** The user's submitted drafts, at any store. Their `status` is `queued` or `rejected`. */
-export const selectWaitingDrafts = createSelector([selectUnsentDrafts], (drafts) =>
-  drafts.filter((draft) => draft.status !== 'editing'),
-);
+/** Whether an `enrolling` device of one of the user's drafts, discarded or not, may hold `imei`. */
+export const selectIsImeiSent = (state, imei) =>
+  selectOwnDrafts(state).some(({ sentFields }) => sentFields?.imei === imei);
 
 const selectStoreDrafts = createSelector([selectOwnDrafts, selectSession], (drafts, { store }) =>
   drafts.filter((draft) => draft.storeId === store?.id),

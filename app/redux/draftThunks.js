@@ -57,7 +57,7 @@ export function openDraft(draftId, step) {
   return commitChange(draftOpened({ draftId, step }));
 }
 
-/** `picture` is what the camera returned. */
+/** `picture` is what the camera returned. It is deleted if the draft is no longer `editing`. */
 export function addPhoto(draftId, kind, picture) {
   return async (dispatch, getState, { createId, fileStorage, images }) => {
     const { uri } = await images.compressPhoto(picture);
@@ -69,6 +69,7 @@ export function addPhoto(draftId, kind, picture) {
       throw error;
     }
     await dispatch(commitChange(photoTaken({ draftId, kind, fileName })));
+    await dispatch(deleteUnusedPhotos([fileName]));
   };
 }
 
@@ -96,7 +97,7 @@ export function abandonDevice(device) {
   return async (dispatch, getState, { enrollmentService }) => {
     await enrollmentService.abandonDevice(device.id);
     const draft = selectOwnDrafts(getState()).find(
-      ({ sentFields }) => sentFields?.imei === device.imei,
+      ({ imei, sentFields }) => imei === device.imei && sentFields?.imei === imei,
     );
     if (draft) await dispatch(commitChange(draftRemoved({ draftId: draft.id })));
   };

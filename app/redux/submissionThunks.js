@@ -46,12 +46,13 @@ function attemptUpload(draft) {
     try {
       // On disk before the first request, so that a later discard knows to abandon the device.
       await dispatch(commitChange(uploadStarted({ draftId, sentFields: getDeviceFields(draft) })));
-      const device = await uploadDraft(services, draft, (partialDevice) =>
-        dispatch(uploadProgressed({ draftId, device: partialDevice })),
+      const device = await uploadDraft(services, draft, (progress) =>
+        dispatch(uploadProgressed({ draftId, ...progress })),
       );
+      const wasDiscarded = selectDraft(getState(), draftId)?.status === 'discarded';
       dispatch(deviceReceived(device));
       await dispatch(finishDraft(draftConfirmed({ draftId, device })));
-      return { type: 'confirmed', draft, device };
+      return { type: wasDiscarded ? 'late_discard' : 'confirmed', draft, device };
     } catch (error) {
       dispatch(uploadFailed({ draftId, rejection: getRejection(error) }));
       const failedDraft = selectDraft(getState(), draftId);

@@ -3,7 +3,7 @@ import { findStore, validateStore } from '@tenlo/dev/testing/accountFactories.js
 import { generateImei } from '@tenlo/dev/testing/deviceFactories.js';
 import { getHeading, openTab, pressButton } from '../support/accountSteps.js';
 import { LONG_CUSTOMER_REF } from '../support/demoInventory.js';
-import { saveDraft, signInAtLongNamedStore } from '../support/enrollmentSteps.js';
+import { enterImei, saveDraft, signInAtLongNamedStore } from '../support/enrollmentSteps.js';
 import { holdRequests } from '../support/preview.js';
 import { test } from '../support/screenshotTest.js';
 
@@ -46,4 +46,24 @@ test('drafts that cannot be sent', async ({ page, server, openApp, captureState 
   await openApp(employee);
   await pressButton(page, '1 enrollment waiting to send');
   await captureState('08-needs-store-validation');
+});
+
+test('a draft that is entered twice, then reopened', async ({
+  page,
+  context,
+  openAppAs,
+  captureState,
+}) => {
+  await openAppAs('associate');
+  await context.setOffline(true);
+  const imei = generateImei();
+  await saveDraft(page, imei);
+  await enterImei(page, imei);
+  await captureState('09-duplicate', 'Already in your drafts');
+
+  await pressButton(page, 'View drafts');
+  await pressButton(page, 'Edit');
+  await openTab(page, 'Inventory');
+  await pressButton(page, '1 unfinished enrollment');
+  await captureState('10-unfinished', 'Finish it at');
 });

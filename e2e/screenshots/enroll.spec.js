@@ -109,6 +109,7 @@ test('review and upload', async ({ page, openAppAs, captureState }) => {
   await page.getByText('2 of 4 photos sent').waitFor();
   await captureState('32-upload-progress');
   await releaseUpload();
+  await captureState('33-confirmed', 'Enrollment confirmed');
 });
 
 test('offline, with awkward data', async ({ page, context, server, openApp, captureState }) => {
@@ -123,13 +124,18 @@ test('offline, with awkward data', async ({ page, context, server, openApp, capt
   await completeSteps(page, LONG_CUSTOMER_REF);
   await captureState('41-review-offline');
   await pressButton(page, 'Submit');
-  await getHeading(page, 'Saved on this phone').waitFor();
+  await getHeading(page, 'Saved on your phone').waitFor();
   await captureState('42-saved-offline');
 
   await context.setOffline(false);
   await page.getByText('Enrollment rejected').waitFor();
   await page.getByText('Enrollment rejected').waitFor({ state: 'hidden' });
   await captureState('43-rejected');
+
+  await pressButton(page, 'Correct');
+  await captureState('44-correcting-imei', 'Step 1 of 4');
+  await enterImei(page, generateImei());
+  await captureState('45-photos-kept', 'Your photos are kept');
 });
 
 test('an unfinished enrollment', async ({ page, openAppAs, captureState }) => {
@@ -172,6 +178,6 @@ test('a full disk', async ({ page, openAppAs, captureState }) => {
     };
   });
   await pressButton(page, 'Submit');
-  await page.getByText('Could not save on this phone').waitFor();
+  await page.getByText('Could not save on your phone').waitFor();
   await captureState('62-save-failed');
 });

@@ -48,7 +48,7 @@ export async function submitEnrollment(page, imei, customerRef) {
 /** Submits an enrollment that cannot be sent now, and returns to the scanner. */
 export async function saveDraft(page, imei, customerRef) {
   await submitEnrollment(page, imei, customerRef);
-  await getHeading(page, 'Saved on this phone').waitFor();
+  await getHeading(page, 'Saved on your phone').waitFor();
   await pressButton(page, 'Enroll another');
 }
 

@@ -83,7 +83,7 @@ test('saves a draft offline with both checks expired', async () => {
 
   await pressButton('Submit');
 
-  await expectText('Saved on this phone');
+  await expectText('Saved on your phone');
   await expectText('It will be sent once you validate your presence at Plaza Centro.');
 });
 

@@ -7,11 +7,12 @@ import {
   createPhoneWithDraft,
   openDrafts,
   readStoredDrafts,
+  storeDraft,
 } from '../support/draftFactories';
 import { enterImei, takePhotos } from '../support/enrollmentSteps';
-import { expectText, fillField, pressButton } from '../support/interactions';
+import { expectText, fillField, pressButton, pressControl } from '../support/interactions';
 import { openDevice } from '../support/inventoryFactories';
-import { renderApp } from '../support/renderApp';
+import { createSignedInPhone, renderApp } from '../support/renderApp';
 
 /** A phone on the Drafts screen that went offline before the response to `route` arrived. */
 async function interruptSubmission(route) {
@@ -31,7 +32,7 @@ async function correctCustomerRef(customerRef) {
   await pressButton('Edit');
   await fillField('Customer reference', customerRef);
   await pressButton('Submit');
-  await expectText('Saved on this phone');
+  await expectText('Saved on your phone');
 }
 
 describe('a rejected draft', () => {
@@ -59,6 +60,15 @@ describe('a rejected draft', () => {
     );
   });
 
+  test('asks to retake its photos if the corrected IMEI is another phone', async () => {
+    await openDrafts(await createPhoneWithDraft({ imei: BLOCKLISTED_IMEI }));
+    await pressButton('Correct');
+
+    await enterImei();
+
+    await expectText('Retake them if this is another phone.');
+  });
+
   test('can be submitted again once the cause is gone', async () => {
     const phone = await createPhoneWithDraft();
     const otherDevice = await startEnrollment(phone.employee, { imei: phone.draft.imei });
@@ -81,6 +91,15 @@ describe('a rejected draft', () => {
 
     expect(await screen.findByLabelText('Take photo. Back')).toBeOnTheScreen();
   });
+});
+
+test('stops sending a draft whose confirmed device was moved to another store', async () => {
+  const { api, services } = await interruptSubmission(/photos\/box$/);
+  api.state.devices[0].storeId = api.state.stores[1].id;
+
+  services.network.setOnline(true);
+
+  await expectText('Enrolled with other details');
 });
 
 describe('a correction', () => {
@@ -120,13 +139,48 @@ describe('a correction', () => {
     );
   });
 
+  test('does not upload a retaken photo again when a later one fails', async () => {
+    const phone = await createPhoneWithDraft({ retakenKinds: ['front'] });
+    const restoreRequests = phone.proxy.dropRequests(/photos\/box$/);
+    await openDrafts(phone);
+    await expectText(/Tenlo keeps trying/);
+
+    restoreRequests();
+
+    await expectText('Enrollment confirmed');
+    expect(phone.proxy.getRequests(/^PUT .*\/front$/)).toHaveLength(1);
+  });
+
+  test('that was never submitted shows in Inventory as unfinished', async () => {
+    await interruptSubmission('POST /devices');
+    await pressButton('Edit');
+
+    await pressControl('tab', 'Inventory');
+
+    await expectText('1 unfinished enrollment');
+  });
+
+  test('survives the discard of the device that has the old IMEI', async () => {
+    const phone = await createSignedInPhone();
+    const oldDevice = await startEnrollment(phone.employee);
+    const draft = storeDraft(phone, { status: 'editing', sentFields: { imei: oldDevice.imei } });
+    await renderApp(phone);
+    await openDevice(oldDevice);
+    await pressButton('Discard');
+
+    await pressButton('Discard enrollment');
+
+    await expectText('Enrollment discarded');
+    expect(readStoredDrafts(phone)).toMatchObject([{ id: draft.id }]);
+  });
+
   test('is reported when the enrollment had already been completed', async () => {
     const { api, services } = await interruptSubmission(/photos\/box$/);
     await correctCustomerRef('CR-77');
 
     services.network.setOnline(true);
 
-    await expectText('Enrolled before your changes');
+    await expectText('Enrolled with other details');
     expect(api.state.devices).toMatchObject([{ customerRef: 'CR-204518', status: 'active' }]);
   });
 });
@@ -163,6 +217,19 @@ describe('a discard', () => {
     await pressButton('Discard enrollment');
 
     services.network.setOnline(true);
+
+    await expectText('Too late to discard');
+  });
+
+  test('is reported when the last photo was in flight', async () => {
+    const phone = await createPhoneWithDraft();
+    const releaseResponses = phone.proxy.holdResponses(/photos\/box$/);
+    await openDrafts(phone);
+    await waitFor(() => expect(phone.api.state.devices).toMatchObject([{ status: 'active' }]));
+    await pressButton('Discard');
+    await pressButton('Discard enrollment');
+
+    releaseResponses();
 
     await expectText('Too late to discard');
   });

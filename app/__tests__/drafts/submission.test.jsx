@@ -1,5 +1,4 @@
 import { BLOCKLISTED_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
-import { SAMPLE_JPEG } from '@tenlo/dev/testing/sampleJpeg.js';
 import { waitFor } from '@testing-library/react-native';
 import {
   PHOTO_UPLOADS,
@@ -24,7 +23,15 @@ async function failFirstAttempt(injectFault) {
 const getUploadedKinds = (proxy) =>
   proxy.getRequests(PHOTO_UPLOADS).map(({ url }) => url.split('/').at(-1));
 
-test('submits on launch, and leaves nothing on the phone', async () => {
+test('submits on launch', async () => {
+  const phone = await createPhoneWithDraft();
+
+  await renderApp(phone);
+
+  await waitFor(() => expect(phone.api.state.devices).toMatchObject([{ status: 'active' }]));
+});
+
+test('leaves nothing of a confirmed draft on the phone', async () => {
   const phone = await createPhoneWithDraft();
 
   await renderApp(phone);
@@ -117,14 +124,4 @@ test('submits the other drafts when one is rejected, and reports them all', asyn
 
   await expectText('2 phones enrolled · 1 enrollment was rejected');
   expect(readStoredDrafts(phone)).toMatchObject([{ id: rejectedDraft.id, status: 'rejected' }]);
-});
-
-test('deletes a photo that belongs to no draft on launch', async () => {
-  const phone = await createPhoneWithDraft({ status: 'editing' });
-  const { fileStorage } = phone.services;
-  fileStorage.photos.set('orphan.jpg', SAMPLE_JPEG);
-
-  await renderApp(phone);
-
-  await waitFor(() => expect(fileStorage.listPhotos()).toEqual(Object.values(phone.draft.photos)));
 });

@@ -22,6 +22,21 @@ test('asks for the camera the first time that the scanner opens', async () => {
   expect(await screen.findByTestId('camera-barcode')).toBeOnTheScreen();
 });
 
+test('does not repeat a prompt that the user refused', async () => {
+  const phone = await createSignedInPhone();
+  const { appState, camera } = phone.services;
+  camera.permission = 'undetermined';
+  camera.requestPermission.mockResolvedValue('denied');
+  await openEnrollTab(phone);
+  await expectText('Tenlo cannot use the camera');
+  appState.setForeground(false);
+
+  appState.setForeground(true);
+
+  await enterImei();
+  expect(camera.requestPermission).toHaveBeenCalledTimes(1);
+});
+
 test('shows the steps of this platform', async () => {
   await startWithCameraDenied();
 

@@ -1,8 +1,8 @@
 import { BLOCKLISTED_IMEI, UNKNOWN_MODEL_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
-import { enrollDevice } from '@tenlo/dev/testing/deviceFactories.js';
+import { enrollDevice, startEnrollment } from '@tenlo/dev/testing/deviceFactories.js';
 import { screen } from '@testing-library/react-native';
-import { createPhoneWithDraft } from '../support/draftFactories';
-import { enterImei, openEnrollTab, startWizard } from '../support/enrollmentSteps';
+import { createPhoneWithDraft, storeDraft } from '../support/draftFactories';
+import { enterImei, freezeTimer, openEnrollTab, startWizard } from '../support/enrollmentSteps';
 import { expectText, pressButton, pressControl } from '../support/interactions';
 import { createSignedInPhone, renderApp } from '../support/renderApp';
 
@@ -36,15 +36,23 @@ test('returns to an empty scanner for another phone', async () => {
   expect(await screen.findByLabelText('IMEI')).toHaveDisplayValue('');
 });
 
-test('defers the check offline, and warns not to hand the phone over', async () => {
+test('defers the check offline', async () => {
   const { services, proxy } = await startWizard();
   services.network.setOnline(false);
 
   await enterImei();
 
   await expectText('We will check it later');
-  await expectText('Do not hand the phone over yet');
   expect(proxy.getRequests('POST /eligibility')).toHaveLength(0);
+});
+
+test('warns not to hand over a phone whose check is deferred', async () => {
+  const { services } = await startWizard();
+  services.network.setOnline(false);
+
+  await enterImei();
+
+  await expectText('Do not hand the phone over yet');
 });
 
 test('runs a deferred check when the connection returns', async () => {
@@ -90,4 +98,27 @@ test('refuses the IMEI of a waiting draft', async () => {
   await enterImei(phone.draft.imei);
 
   await expectText('Already in your drafts');
+});
+
+test('accepts the IMEI of a discarded draft whose device is not abandoned yet', async () => {
+  const phone = await createSignedInPhone();
+  const { imei } = await startEnrollment(phone.employee);
+  storeDraft(phone, { imei, status: 'discarded', photoKinds: [], sentFields: { imei } });
+  phone.proxy.dropRequests('POST /devices');
+  await openEnrollTab(phone);
+
+  await enterImei(imei);
+
+  await expectText('We will check it later');
+});
+
+test('does not let a double tap dismiss a refusal', async () => {
+  const phone = await createPhoneWithDraft();
+  phone.services.network.setOnline(false);
+  await openEnrollTab(phone);
+  freezeTimer(phone);
+
+  await enterImei(phone.draft.imei);
+
+  expect(await screen.findByLabelText('Scan another')).toBeDisabled();
 });

@@ -8,13 +8,28 @@ import { expectText, fillField, pressButton, pressControl } from '../support/int
 import { createSignedInPhone, renderApp } from '../support/renderApp';
 
 describe('typing', () => {
-  test('groups the digits and counts them', async () => {
+  test('groups the digits', async () => {
     await startWizard();
 
     await fillField('IMEI', '352094118024');
 
     expect(screen.getByLabelText('IMEI')).toHaveDisplayValue('35 209411 8024');
+  });
+
+  test('counts the digits', async () => {
+    await startWizard();
+
+    await fillField('IMEI', '352094118024');
+
     await expectText('12/15');
+  });
+
+  test('does not count the digits of text that is not a number', async () => {
+    await startWizard();
+
+    await fillField('IMEI', 'R58X40ABCDE');
+
+    expect(screen.queryByText(/\/15$/)).toBeNull();
   });
 
   test.each(['IMEI1:490154203237518', '490154203237518 / 01'])(
@@ -75,6 +90,17 @@ describe('scanning', () => {
 
     await expectText('Ready to enroll');
     await waitFor(() => expect(readStoredDrafts(phone)).toMatchObject([{ imei: imeis[0] }]));
+  });
+
+  test('stays on the scanner after Back while the same barcode is in view', async () => {
+    const { services } = await startWizard();
+    const imei = generateImei();
+    await services.camera.scanBarcode(imei);
+    await pressButton('Back');
+
+    await services.camera.scanBarcode(imei);
+
+    expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
   });
 
   test('shows a hint for a barcode that is not an IMEI, and keeps scanning', async () => {

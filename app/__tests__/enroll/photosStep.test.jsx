@@ -1,8 +1,16 @@
+import { BLOCKLISTED_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
 import { ApiError } from '@tenlo/domain/errors';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { resumeDraft } from '../support/draftFactories';
-import { openCamera, startWizard, takePhotos } from '../support/enrollmentSteps';
+import { createPhoneWithDraft, resumeDraft, storeDraft } from '../support/draftFactories';
+import { openCamera, openEnrollTab, startWizard, takePhotos } from '../support/enrollmentSteps';
 import { expectText, pressButton, pressControl } from '../support/interactions';
+
+async function openCameraWithFullDisk() {
+  const phone = await startWizard();
+  phone.services.fileStorage.savePhoto.mockRejectedValue(new Error('The disk is full'));
+  await openCamera();
+  return phone;
+}
 
 test('goes from one photo to the next, then shows all four', async () => {
   const { services } = await startWizard();
@@ -76,13 +84,45 @@ test('stays on a photo that the camera failed to take', async () => {
   expect(screen.getByTestId('camera-front')).toBeOnTheScreen();
 });
 
-test('reports a photo that could not be saved, and deletes its temporary file', async () => {
-  const { services } = await startWizard();
-  services.fileStorage.savePhoto.mockRejectedValueOnce(new Error('The disk is full'));
-  await openCamera();
+test('reports a photo that could not be saved', async () => {
+  await openCameraWithFullDisk();
 
   await takePhotos(['front']);
 
-  await expectText('Could not save on this phone');
+  await expectText('Could not save on your phone');
+});
+
+test('deletes the temporary file of a photo that could not be saved', async () => {
+  const { services } = await openCameraWithFullDisk();
+
+  await takePhotos(['front']);
+
   expect(services.fileStorage.deleteTemporaryFile).toHaveBeenCalledTimes(1);
+});
+
+test('shows the guide of another photo after a failed capture', async () => {
+  await openCameraWithFullDisk();
+  await takePhotos(['front']);
+  await expectText('Could not save on your phone');
+
+  await pressControl('tab', 'Box');
+
+  await expectText('Show the side that names the model');
+});
+
+test('closes the camera of a draft that was discarded from Drafts', async () => {
+  const phone = await createPhoneWithDraft({ imei: BLOCKLISTED_IMEI });
+  storeDraft(phone, { status: 'editing', step: 'photos', photoKinds: ['front'] });
+  const releaseResponses = phone.proxy.holdResponses('POST /devices');
+  await openEnrollTab(phone);
+  await pressButton('Resume');
+  await pressButton('Take photo. Box');
+  releaseResponses();
+  await pressButton(/Enrollment rejected/);
+  fireEvent.press((await screen.findAllByLabelText('Discard')).at(-1));
+  await pressButton('Discard enrollment');
+
+  await pressButton('Back');
+
+  await expectText('Step 1 of 4');
 });

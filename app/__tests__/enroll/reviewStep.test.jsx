@@ -1,6 +1,12 @@
 import { BLOCKLISTED_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { failStorageWrites, readStoredDrafts, resumeDraft } from '../support/draftFactories';
+import {
+  createPhoneWithDraft,
+  failStorageWrites,
+  readStoredDrafts,
+  resumeDraft,
+} from '../support/draftFactories';
+import { freezeTimer, openEnrollTab } from '../support/enrollmentSteps';
 import { expectText, fillField, pressButton, pressControl } from '../support/interactions';
 
 test('leads to the detail of the new device', async () => {
@@ -27,9 +33,17 @@ test.each([
   expect(proxy.getRequests('POST /devices')).toHaveLength(0);
 });
 
+test('shows a 64-character reference in full', async () => {
+  const customerRef = 'C'.repeat(64);
+
+  await resumeDraft({ customerRef });
+
+  await expectText(customerRef);
+});
+
 test('submits once on a double tap', async () => {
   const { proxy } = await resumeDraft();
-  const submitButton = await screen.findByLabelText('Submit');
+  const submitButton = await screen.findByRole('button', { name: 'Submit', disabled: false });
 
   fireEvent.press(submitButton);
   fireEvent.press(submitButton);
@@ -38,10 +52,21 @@ test('submits once on a double tap', async () => {
   expect(proxy.getRequests('POST /devices')).toHaveLength(1);
 });
 
-test('does not let a double tap dismiss the result', async () => {
-  const { services } = await resumeDraft();
-  services.network.setOnline(false);
-  services.timer.waitMs.mockReturnValue(new Promise(() => {}));
+test('does not let a double tap on Resume submit the draft', async () => {
+  const phone = await createPhoneWithDraft({ status: 'editing' });
+  await openEnrollTab(phone);
+  freezeTimer(phone);
+
+  await pressButton('Resume');
+
+  expect(await screen.findByLabelText('Submit')).toBeDisabled();
+});
+
+test('does not let a double tap on Submit dismiss the result', async () => {
+  const phone = await resumeDraft();
+  await screen.findByRole('button', { name: 'Submit', disabled: false });
+  phone.services.network.setOnline(false);
+  freezeTimer(phone);
 
   await pressButton('Submit');
 
@@ -78,13 +103,24 @@ test('shows the reason when the server refuses the phone', async () => {
   expect(screen.getByLabelText('Correct')).toBeOnTheScreen();
 });
 
+test('discards a refused enrollment from its result', async () => {
+  const phone = await resumeDraft({ imei: BLOCKLISTED_IMEI });
+  await pressButton('Submit');
+  await expectText('This phone cannot be financed');
+  await pressButton('Discard');
+
+  await pressButton('Discard enrollment');
+
+  await waitFor(() => expect(readStoredDrafts(phone)).toEqual([]));
+});
+
 test('has the draft on disk when it says that it is saved', async () => {
   const phone = await resumeDraft();
   phone.services.network.setOnline(false);
 
   await pressButton('Submit');
 
-  await expectText('Saved on this phone');
+  await expectText('Saved on your phone');
   expect(readStoredDrafts(phone)).toMatchObject([{ status: 'queued' }]);
 });
 
@@ -101,7 +137,7 @@ test('does not say that a draft is saved while its write is pending', async () =
       expect.stringContaining('queued'),
     ),
   );
-  expect(screen.queryByText('Saved on this phone')).toBeNull();
+  expect(screen.queryByText('Saved on your phone')).toBeNull();
 });
 
 test('stays on the review when the write fails', async () => {
@@ -111,7 +147,7 @@ test('stays on the review when the write fails', async () => {
 
   await pressButton('Submit');
 
-  await expectText('Could not save on this phone');
+  await expectText('Could not save on your phone');
   expect(screen.getByLabelText('Customer reference')).toHaveDisplayValue('CR-204518');
 });
 
@@ -120,7 +156,7 @@ test('submits after a failed write once the disk has room', async () => {
   await screen.findByLabelText('Submit');
   const restoreWrites = failStorageWrites(phone);
   await pressButton('Submit');
-  await expectText('Could not save on this phone');
+  await expectText('Could not save on your phone');
   restoreWrites();
 
   await pressButton('Submit');

@@ -63,11 +63,19 @@ export async function openDrafts(phone) {
   await pressButton(/^\d+ enrollments? (waiting|was|were)/);
 }
 
-/** Makes every write fail until the returned function is called. */
-export function failStorageWrites({ services: { keyValueStorage } }) {
-  const writeItem = keyValueStorage.setItem.getMockImplementation();
-  // redux-persist logs each failed write.
+/** Makes `methodName` of the storage fail for the drafts until the returned function is called. */
+function failStorageCalls({ services }, methodName) {
+  const method = services.keyValueStorage[methodName];
+  const implementation = method.getMockImplementation();
+  // redux-persist logs each failure.
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  keyValueStorage.setItem.mockRejectedValue(new Error('The disk is full'));
-  return () => keyValueStorage.setItem.mockImplementation(writeItem);
+  method.mockImplementation(async (key, value) => {
+    if (key === STORAGE_KEY) throw new Error(`${methodName} failed for the key ${key}`);
+    return implementation(key, value);
+  });
+  return () => method.mockImplementation(implementation);
 }
+
+export const failStorageReads = (phone) => failStorageCalls(phone, 'getItem');
+
+export const failStorageWrites = (phone) => failStorageCalls(phone, 'setItem');

@@ -40,3 +40,8 @@ export async function passVerification() {
   await pressButton('Start');
   await pressButton('Validate presence');
 }
+
+/** Keeps the app within the time of a double tap. */
+export function freezeTimer({ services }) {
+  services.timer.waitMs.mockReturnValue(new Promise(() => {}));
+}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
+import { getDeviceName } from '../../utils/getDeviceName';
 import { ListRow, Panel, Text } from '../common';
 
 /** The devices that drafts have become. Each still has to be connected before it is handed over. */
@@ -11,19 +12,22 @@ export function ConfirmedDevices({ devices }) {
 
   return (
     <>
-      <Text role="heading" variant="subheading" style={styles.title}>
-        {t('drafts.confirmed')}
-      </Text>
+      <View style={styles.header}>
+        <Text role="heading" variant="subheading">
+          {t('drafts.confirmed.title')}
+        </Text>
+        <Text variant="meta">{t('drafts.confirmed.message')}</Text>
+      </View>
       <Panel dividers="tile">
-        {devices.map(({ id, model, customerRef }) => (
+        {devices.map((device) => (
           <ListRow
-            key={id}
+            key={device.id}
             icon="checkmark"
             tone="success"
-            title={model}
-            subtitle={customerRef}
+            title={getDeviceName(device)}
+            subtitle={device.customerRef}
             numberOfLines={1}
-            onPress={() => navigation.navigate('DeviceDetail', { deviceId: id })}
+            onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}
           />
         ))}
       </Panel>
@@ -32,5 +36,5 @@ export function ConfirmedDevices({ devices }) {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: spacingScale.sm },
+  header: { gap: 2, marginTop: spacingScale.sm },
 });

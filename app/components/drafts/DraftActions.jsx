@@ -38,10 +38,16 @@ export function DraftActions({ draft, state, isInFlight, onDiscard }) {
           label={editLabels[state] ?? t('drafts.actions.edit')}
           disabled={isInFlight}
           onPress={() => editDraft(draft)}
+          style={styles.alignedRight}
         />
       )}
       {state === 'retrying' && (
-        <TextButton label={t('common.retry')} disabled={isInFlight} onPress={submitDrafts} />
+        <TextButton
+          label={t('common.retry')}
+          disabled={isInFlight}
+          onPress={submitDrafts}
+          style={styles.alignedRight}
+        />
       )}
       {isOnline && isReady && draft.storeId !== store.id && (
         <TextButton
@@ -62,4 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
   },
   discard: { marginRight: 'auto' },
+  // A label that is narrower than its touch target would otherwise be centred in it.
+  alignedRight: { justifyContent: 'flex-end' },
 });

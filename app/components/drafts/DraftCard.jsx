@@ -6,6 +6,7 @@ import { radii, sizes, spacingScale } from '../../constants/tokens';
 import { useDraftState } from '../../hooks/useDraftState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { describeRejection } from '../../localization/describeDraft';
+import { getDeviceName } from '../../utils/getDeviceName';
 import { Notice, Panel, Tag, Text } from '../common';
 import { DraftPhoto } from '../enroll/DraftPhoto';
 import { DraftActions } from './DraftActions';
@@ -27,7 +28,7 @@ export function DraftCard({ draft, onDiscard }) {
   const { formatDate, formatTime } = useFormatters();
   const { state, isInFlight, photoCount } = useDraftState(draft);
   const { model, customerRef, createdAt } = draft;
-  const title = [model, customerRef].filter(Boolean).join(' · ');
+  const title = [model && getDeviceName(draft), customerRef].filter(Boolean).join(' · ');
 
   function renderExplanation() {
     if (state === 'uploading') return <UploadProgress photoCount={photoCount} />;
@@ -51,7 +52,7 @@ export function DraftCard({ draft, onDiscard }) {
                 {isToday(createdAt) ? formatTime(createdAt) : formatDate(createdAt)}
               </Text>
             </View>
-            <Text role="heading" variant="bodyStrong" numberOfLines={2}>
+            <Text role="heading" variant="bodyStrong">
               {title || t('drafts.untitled')}
             </Text>
             <Text variant="meta" tabular maxFontSizeMultiplier={1.4}>

@@ -7,12 +7,12 @@ import { ProgressBar, Text } from '../common';
 /** `photoCount` is the number of photos that the server has. */
 export function UploadProgress({ photoCount, style }) {
   const { t } = useTranslation();
-  const total = PHOTO_KINDS.length;
-  const label = t('drafts.progress', { sent: photoCount, total });
+  const totalCount = PHOTO_KINDS.length;
+  const label = t('drafts.progress', { photoCount, totalCount });
 
   return (
     <View style={[styles.progress, style]}>
-      <ProgressBar label={label} completed={photoCount} total={total} />
+      <ProgressBar label={label} completed={photoCount} total={totalCount} />
       <Text aria-hidden variant="meta" centered tabular>
         {label}
       </Text>

@@ -1,35 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useWaitingDrafts } from '../../hooks/useWaitingDrafts';
+import { useDraftCounts } from '../../hooks/useDraftCounts';
 import { joinSentences } from '../../utils/joinSentences';
 import { Icon, Notice, Touchable } from '../common';
 
-/** Counts the user's queued and rejected drafts, and opens Drafts. Renders nothing without any. */
-export function WaitingDraftsNotice({ style }) {
+// Most urgent first: the first status that has a draft gives the title and the appearance.
+const APPEARANCES = {
+  rejected: { tone: 'danger', icon: 'alert-circle' },
+  queued: { tone: 'brand', icon: 'cloud-upload' },
+  editing: { tone: 'brand', icon: 'create' },
+};
+
+/** Counts the user's unsent drafts, and opens Drafts. Renders nothing without any. */
+export function WaitingDraftsNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const drafts = useWaitingDrafts();
-  if (drafts.length === 0) return null;
+  const counts = useDraftCounts();
+  const statuses = Object.keys(APPEARANCES).filter((status) => counts[status] > 0);
+  if (statuses.length === 0) return null;
 
-  const rejectedCount = drafts.filter(({ status }) => status === 'rejected').length;
-  const queuedCount = drafts.length - rejectedCount;
-  const tone = rejectedCount > 0 ? 'danger' : 'brand';
-  const [title, message] = [
-    rejectedCount > 0 && t('drafts.notice.rejected', { count: rejectedCount }),
-    queuedCount > 0 && t('drafts.notice.queued', { count: queuedCount }),
-  ].filter(Boolean);
+  const { tone, icon } = APPEARANCES[statuses[0]];
+  const [title, ...details] = statuses.map((status) =>
+    t(`drafts.notice.${status}`, { count: counts[status] }),
+  );
 
   return (
     <Touchable
-      aria-label={joinSentences(title, message)}
+      aria-label={joinSentences(title, ...details)}
       onPress={() => navigation.navigate('Drafts')}
-      style={style}
     >
       <Notice
         tone={tone}
-        icon={rejectedCount > 0 ? 'alert-circle' : 'cloud-upload'}
+        icon={icon}
         title={title}
-        message={message}
+        message={details.join(' · ')}
         announcement={null}
         action={<Icon name="chevron-forward" size={18} color={tone} />}
       />

@@ -9,7 +9,7 @@ import { CameraPreview, ErrorNotice, IconButton } from '../common';
  * The back camera in a dark card, with its torch and its error state. `cameraState` comes from
  * useCameraState, `children` are drawn over the picture, and other props go to CameraPreview.
  */
-export function CameraFrame({ cameraState, isEnabled, style, torchStyle, children, ...props }) {
+export function CameraFrame({ cameraState, isEnabled, style, children, ...props }) {
   const { t } = useTranslation();
   const { error, isTorchOn, toggleTorch, restartCamera, previewProps } = cameraState;
 
@@ -30,7 +30,7 @@ export function CameraFrame({ cameraState, isEnabled, style, torchStyle, childre
               icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
               label={t('enroll.scanner.torch')}
               onPress={toggleTorch}
-              style={[styles.torch, isTorchOn && styles.torchOn, torchStyle]}
+              style={[styles.torch, isTorchOn && styles.torchOn]}
             />
           </>
         )}

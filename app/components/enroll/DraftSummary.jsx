@@ -9,7 +9,7 @@ import { DraftPhoto } from './DraftPhoto';
 import { PHOTO_KIND_ICONS } from './photoKindIcons';
 
 /** The phone and the photos of `draft`. `tag` goes beside the model, which a deferred check lacks. */
-export function DraftSummary({ draft, tag, onEditPhotos }) {
+export function DraftSummary({ draft, tag, showsCustomerRef, onEditPhotos }) {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -39,6 +39,7 @@ export function DraftSummary({ draft, tag, onEditPhotos }) {
         />
       )}
       <DetailRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
+      {showsCustomerRef && <DetailRow label={t('device.customerRef')} value={draft.customerRef} />}
       <DetailRow label={t('enroll.fields.store')} value={draft.storeName} />
       <View style={styles.photos}>
         <View style={styles.photosHeader}>

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { formatImei } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useEligibility } from '../../hooks/useEligibility';
+import { getDeviceName } from '../../utils/getDeviceName';
 import { getEmptyPhotoKinds } from '../../utils/getEmptyPhotoKinds';
-import { DetailRow, ListRow, Notice, Panel } from '../common';
+import { DetailRow, ListRow, Panel } from '../common';
 import { HandoverWarning } from '../drafts/HandoverWarning';
 import { ButtonRow } from './ButtonRow';
 import { EligibilityResult } from './EligibilityResult';
+import { PhotosNotice } from './PhotosNotice';
 import { WizardStep } from './WizardStep';
 
 export function EligibilityStep({ draft, wizard, onDiscard }) {
@@ -15,6 +18,7 @@ export function EligibilityStep({ draft, wizard, onDiscard }) {
   const navigation = useNavigation();
   const { status: cameraStatus } = useCameraPermission();
   const { result, reason, cachedDevice, retryCheck } = useEligibility(draft);
+  const isGuarded = useDoubleTapGuard();
   const [emptyKind] = getEmptyPhotoKinds(draft.photos);
   const isRefused = result === 'ineligible' || result === 'duplicate_draft';
 
@@ -26,12 +30,13 @@ export function EligibilityStep({ draft, wizard, onDiscard }) {
   const restartButton = {
     icon: 'barcode-outline',
     label: t('enroll.eligibility.scanAnother'),
+    disabled: isGuarded,
     onPress: onDiscard,
   };
   const continueButton = {
     icon: emptyKind && 'camera-outline',
     label: emptyKind ? t('enroll.eligibility.takePhotos') : t('common.continue'),
-    disabled: result === 'checking',
+    disabled: isGuarded || result === 'checking',
     onPress: continueToPhotos,
   };
   const footer = (
@@ -57,7 +62,7 @@ export function EligibilityStep({ draft, wizard, onDiscard }) {
           <ListRow
             icon="phone-portrait-outline"
             tone="brand"
-            title={cachedDevice.model}
+            title={getDeviceName(cachedDevice)}
             subtitle={cachedDevice.customerRef}
             onPress={() => navigation.navigate('DeviceDetail', { deviceId: cachedDevice.id })}
           />
@@ -71,12 +76,7 @@ export function EligibilityStep({ draft, wizard, onDiscard }) {
           />
         )}
       </Panel>
-      {result === 'eligible' && emptyKind && (
-        <Notice
-          title={t('enroll.eligibility.next.title')}
-          message={t('enroll.eligibility.next.message')}
-        />
-      )}
+      {!isRefused && result !== 'checking' && <PhotosNotice draft={draft} />}
     </WizardStep>
   );
 }

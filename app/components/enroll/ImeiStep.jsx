@@ -24,9 +24,11 @@ export function ImeiStep({ draft, wizard, onDiscard }) {
       hint={t('enroll.imei.hint')}
       error={error && t(`enroll.imei.errors.${error}`)}
       trailing={
-        <Text tabular variant="meta" color={imei ? 'success' : 'hint'} maxFontSizeMultiplier={1}>
-          {`${digitCount}/${IMEI_LENGTH}`}
-        </Text>
+        digitCount !== null && (
+          <Text tabular variant="meta" color={imei ? 'success' : 'hint'} maxFontSizeMultiplier={1}>
+            {`${digitCount}/${IMEI_LENGTH}`}
+          </Text>
+        )
       }
       value={text}
       onChangeText={changeText}
@@ -47,10 +49,12 @@ export function ImeiStep({ draft, wizard, onDiscard }) {
     >
       <ImeiScanner
         onImei={wizard.enterImei}
+        // After Back, the barcode that was just read is usually still in view.
+        ignoredImei={draft?.imei}
         deniedMessage={t('enroll.imei.cameraDenied')}
         renderAlternative={renderField}
       />
-      <WaitingDraftsNotice />
+      {!draft && <WaitingDraftsNotice />}
     </WizardStep>
   );
 }

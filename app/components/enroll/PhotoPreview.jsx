@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacingScale } from '../../constants/tokens';
+import { radii, spacingScale } from '../../constants/tokens';
 import { ButtonRow } from './ButtonRow';
 import { DraftPhoto } from './DraftPhoto';
 
@@ -25,6 +25,6 @@ export function PhotoPreview({ kind, fileName, selector, onRetake, onKeep }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1, backgroundColor: 'transparent' },
+  photo: { flex: 1, borderRadius: radii.card },
   buttons: { paddingVertical: spacingScale.md },
 });

@@ -8,7 +8,7 @@ import { Icon, Panel, Text, Touchable } from '../common';
 import { DraftPhoto } from './DraftPhoto';
 import { PHOTO_KIND_ICONS } from './photoKindIcons';
 
-/** One required photo: the picture in `fileName`, or an invitation to take it. */
+/** One required photo: the picture in `fileName`, or a placeholder until it is taken. */
 export function PhotoSlot({ kind, fileName, disabled, ...props }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -31,7 +31,7 @@ export function PhotoSlot({ kind, fileName, disabled, ...props }) {
             </Text>
           </View>
         )}
-        <View style={styles.caption}>
+        <View style={[styles.caption, isCompact && styles.compactCaption]}>
           <Icon
             name={fileName ? 'checkmark-circle' : 'ellipse-outline'}
             size={18}
@@ -66,8 +66,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacingScale.xs,
-    paddingHorizontal: 2,
+    gap: 6,
+    paddingHorizontal: 6,
   },
+  compactCaption: { gap: spacingScale.xs, paddingHorizontal: 2 },
   name: { flex: 1 },
 }));

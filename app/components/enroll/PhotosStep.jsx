@@ -12,15 +12,15 @@ import { WizardStep } from './WizardStep';
 export function PhotosStep({ draft, wizard, onDiscard }) {
   const { t } = useTranslation();
   const isCameraDenied = useCameraPermission().status === 'denied';
-  const total = PHOTO_KINDS.length;
-  const taken = total - getEmptyPhotoKinds(draft.photos).length;
+  const totalCount = PHOTO_KINDS.length;
+  const takenCount = totalCount - getEmptyPhotoKinds(draft.photos).length;
 
   const footer = (
     <ButtonRow
       secondary={{ label: t('common.back'), onPress: wizard.goBack }}
       primary={{
         label: t('common.continue'),
-        disabled: taken < total,
+        disabled: takenCount < totalCount,
         onPress: () => wizard.goToStep('review'),
       }}
     />
@@ -28,11 +28,13 @@ export function PhotosStep({ draft, wizard, onDiscard }) {
 
   return (
     <WizardStep step="photos" onDiscard={onDiscard} footer={footer}>
-      {isCameraDenied && taken < total ? (
+      {isCameraDenied && takenCount < totalCount ? (
         <PermissionSteps kind="camera" message={t('enroll.photos.cameraDenied')} />
       ) : (
         <Text>
-          {taken > 0 ? t('enroll.photos.progress', { taken, total }) : t('enroll.photos.none')}
+          {takenCount > 0
+            ? t('enroll.photos.progress', { takenCount, totalCount })
+            : t('enroll.photos.none')}
         </Text>
       )}
       <View style={styles.grid}>

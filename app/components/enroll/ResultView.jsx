@@ -7,7 +7,7 @@ import { joinSentences } from '../../utils/joinSentences';
 import { mapValues } from '../../utils/mapValues';
 import { Icon, Spinner, Text } from '../common';
 
-/** Shows and announces a verdict. Without an `icon`, it shows that the verdict is on its way. */
+/** Shows and announces a result. Without an `icon`, it shows a spinner. */
 export function ResultView({ tone, icon, title, message, children }) {
   const toneStyles = useToneStyles();
   const solidStyles = useSolidStyles();

@@ -26,7 +26,7 @@ export function ResumePrompt({ draft, onDiscard }) {
         title={t('enroll.resume.title')}
         message={t('enroll.resume.message', { time: formatDateTime(draft.createdAt) })}
       />
-      <DraftSummary draft={draft} />
+      <DraftSummary draft={draft} showsCustomerRef={draft.customerRef !== ''} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '@tenlo/domain/limits';
 import { useTranslation } from 'react-i18next';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReviewForm } from '../../hooks/useReviewForm';
 import { Tag, TextField } from '../common';
@@ -9,9 +10,13 @@ import { DraftSummary } from './DraftSummary';
 import { StorageErrorNotice } from './StorageErrorNotice';
 import { WizardStep } from './WizardStep';
 
+// A longer reference can overflow its field, so the summary repeats it in full.
+const MAX_VISIBLE_CHARACTERS = 20;
+
 export function ReviewStep({ draft, wizard, onDiscard }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isGuarded = useDoubleTapGuard();
   const form = useReviewForm(draft);
   const maxLength = LIMITS.customerRefLength;
 
@@ -23,6 +28,7 @@ export function ReviewStep({ draft, wizard, onDiscard }) {
         primary={{
           icon: 'checkmark',
           label: t('enroll.review.submit'),
+          disabled: isGuarded,
           loading: form.isSaving,
           onPress: form.submitForm,
         }}
@@ -50,6 +56,7 @@ export function ReviewStep({ draft, wizard, onDiscard }) {
       <DraftSummary
         draft={draft}
         tag={<Tag tone="success" icon="checkmark-circle" label={t('enroll.review.eligible')} />}
+        showsCustomerRef={draft.customerRef.length > MAX_VISIBLE_CHARACTERS}
         onEditPhotos={wizard.goBack}
       />
     </WizardStep>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { themes } from '../../constants/themes';
-import { radii, spacingScale } from '../../constants/tokens';
+import { radii } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCameraState } from '../../hooks/useCameraState';
 import { useImeiScan } from '../../hooks/useImeiScan';
@@ -12,11 +12,11 @@ import { CameraFrame } from './CameraFrame';
 const CORNERS = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'];
 
 /** Scans while `isEnabled`. A barcode that is not an IMEI shows a hint, and scanning continues. */
-export function Viewfinder({ isEnabled, onImei, style }) {
+export function Viewfinder({ isEnabled, onImei, ignoredImei, style }) {
   const { t } = useTranslation();
   const cameraState = useCameraState();
   const isCompact = useIsShortWindow();
-  const { hint, handleBarcode } = useImeiScan(onImei);
+  const { hint, handleBarcode } = useImeiScan(onImei, ignoredImei);
   const hintText = hint && t(`enroll.scanner.hints.${hint}`);
   useAnnouncement(hintText);
 
@@ -27,13 +27,14 @@ export function Viewfinder({ isEnabled, onImei, style }) {
       isEnabled={isEnabled}
       onBarcode={handleBarcode}
       style={[isCompact ? styles.compactFrame : styles.frame, style]}
-      torchStyle={isCompact && styles.compactTorch}
     >
-      <View style={isCompact ? styles.compactTarget : styles.target}>
-        {CORNERS.map((corner) => (
-          <View key={corner} style={[styles.corner, styles[corner], hint && styles.warning]} />
-        ))}
-      </View>
+      {!isCompact && (
+        <View style={styles.target}>
+          {CORNERS.map((corner) => (
+            <View key={corner} style={[styles.corner, styles[corner], hint && styles.warning]} />
+          ))}
+        </View>
+      )}
       <CameraCaption isWarning={hint !== null} text={hintText ?? t('enroll.scanner.instruction')} />
     </CameraFrame>
   );
@@ -44,10 +45,8 @@ const { colors } = themes.dark;
 const styles = StyleSheet.create({
   frame: { minHeight: 310 },
   // Takes the height that the field and its error leave.
-  compactFrame: { flexGrow: 1, minHeight: 150 },
+  compactFrame: { flexGrow: 1, minHeight: 120 },
   target: { alignSelf: 'center', width: '80%', aspectRatio: 1.8 },
-  compactTarget: { flex: 1, maxHeight: 170, margin: spacingScale.md, marginBottom: 48 },
-  compactTorch: { margin: 10 },
   corner: {
     position: 'absolute',
     width: 34,

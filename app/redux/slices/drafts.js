@@ -86,6 +86,8 @@ export const draftsSlice = createSlice({
       Object.assign(draft, { brand, model });
     }),
     photoTaken: createDraftReducer((draft, { kind, fileName }) => {
+      // A slow phone can finish saving a photo after the draft was submitted or discarded.
+      if (draft.status !== 'editing') return;
       draft.photos[kind] = fileName;
       if (draft.sentFields && !draft.retakenKinds.includes(kind)) draft.retakenKinds.push(kind);
     }),
@@ -114,8 +116,9 @@ export const draftsSlice = createSlice({
       draft.sentFields = sentFields;
       state.upload = { draftId, photoCount: 0 };
     }),
-    uploadProgressed: createDraftReducer((draft, { draftId, device }, state) => {
+    uploadProgressed: createDraftReducer((draft, { draftId, device, uploadedKind }, state) => {
       Object.assign(draft, { brand: device.brand, model: device.model });
+      draft.retakenKinds = draft.retakenKinds.filter((kind) => kind !== uploadedKind);
       state.upload = { draftId, photoCount: device.photos.length };
       clearFailure(state, draftId);
     }),

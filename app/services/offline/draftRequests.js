@@ -1,5 +1,6 @@
 import { getMissingPhotoKinds } from '@tenlo/domain/devices';
 import { ApiError } from '@tenlo/domain/errors';
+import { isAlreadyConfirmed } from './retryPolicy';
 
 // Every request here is safe to repeat, and the server's answer says what is left to do. An attempt
 // therefore starts from the top, whatever interrupted the previous one.
@@ -9,18 +10,18 @@ export function getDeviceFields({ id, storeId, imei, customerRef }) {
   return { draftId: id, storeId, imei, customerRef };
 }
 
-/** Resolves with the confirmed device. `onProgress` receives the device after each request. */
+/** Resolves with the confirmed device. Calls `onProgress({ device, uploadedKind })` on the way. */
 export async function uploadDraft(services, draft, onProgress) {
   let device = await createOrReplaceDevice(services, getDeviceFields(draft));
   if (device.status !== 'enrolling') return device;
-  onProgress(device);
+  onProgress({ device });
 
   // Retaken photos go first, because the last missing photo closes the enrollment.
   const missingKinds = getMissingPhotoKinds(device.photos);
   const staleKinds = draft.retakenKinds.filter((kind) => !missingKinds.includes(kind));
   for (const kind of [...staleKinds, ...missingKinds]) {
     device = await uploadPhoto(services, device, kind, draft.photos[kind]);
-    onProgress(device);
+    onProgress({ device, uploadedKind: kind });
   }
   return device;
 }
@@ -45,7 +46,7 @@ async function findOrCreateDevice(enrollmentService, fields) {
     const device = await enrollmentService.createDevice(fields);
     return { device, deviceId: device.id };
   } catch (error) {
-    if (error.reason !== 'draft_conflict') throw error;
+    if (error.reason !== 'draft_conflict' || isAlreadyConfirmed(error)) throw error;
     return { deviceId: error.details.deviceId };
   }
 }

@@ -61,7 +61,7 @@ test('acceptance check 10: an offline draft survives a restart and submits once 
   const imei = generateImei();
   await context.setOffline(true);
   await submitEnrollment(page, imei);
-  await expect(getHeading(page, 'Saved on this phone')).toBeVisible();
+  await expect(getHeading(page, 'Saved on your phone')).toBeVisible();
   await page.goto('/');
   await expect(page.getByRole('button', { name: '1 enrollment waiting to send' })).toBeVisible();
 
