@@ -1,6 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
 import { LIFETIMES_MS, SECOND_MS } from '@tenlo/domain/durations';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDeviceQuery } from './useDeviceQuery';
+import { useDeviceQueryOptions } from './useDeviceQueryOptions';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
 import { useSubmit } from './useSubmit';
@@ -13,15 +14,14 @@ const POLL_INTERVAL_MS = 2 * SECOND_MS;
  */
 export function useActivation(device) {
   const { deviceService, haptics } = useServices();
+  const buildDeviceQuery = useDeviceQueryOptions();
   const isVisible = useIsScreenVisible();
   const [isOpen, setIsOpen] = useState(false);
   const [needsConfirmation, setNeedsConfirmation] = useState(false);
   const [code, setCode] = useState(null);
 
-  const deviceQuery = useDeviceQuery(
-    device.id,
-    ({ state }) => isOpen && !state.data?.connectedAt && POLL_INTERVAL_MS,
-  );
+  const getRefetchInterval = ({ state }) => isOpen && !state.data?.connectedAt && POLL_INTERVAL_MS;
+  const deviceQuery = useQuery(buildDeviceQuery(device.id, getRefetchInterval));
   // `device` can be one render behind a read that has just finished.
   const isConnected = (deviceQuery.data ?? device).connectedAt !== null;
 

@@ -1,39 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { describeCommand } from '../localization/describeCommand';
 import { storeCommand } from '../services/deviceQueries';
 import { showToast } from '../utils/showToast';
-import { useCommandFailure } from './useCommandFailure';
 import { useConnectionError } from './useConnectionError';
+import { useFailureToast } from './useFailureToast';
 import { useServices } from './useServices';
-import { useSession } from './useSession';
 import { useSubmit } from './useSubmit';
 
-/** Submitting a pending command cancels it. If a lock arrived first, `onOfferUnlock` is called. */
-export function useCommandCancellation(onOfferUnlock) {
+/** Submitting cancels `commandId`. If it was a lock that arrived first, `onOfferUnlock` is called. */
+export function useCommandCancellation({ deviceId, commandId, onOfferUnlock }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { deviceService, haptics } = useServices();
-  const { permissions } = useSession();
   const connectionError = useConnectionError();
-  const reportFailure = useCommandFailure();
+  const reportFailure = useFailureToast();
 
   async function reportLateCancel(command) {
     await storeCommand(queryClient, command);
     const isLocked = command.type === 'lock' && command.state === 'delivered';
-    if (isLocked && permissions.includes('unlock')) onOfferUnlock();
-    else
-      showToast({
-        tone: 'warning',
-        title: t('commands.lateCancel.toast'),
-        message: describeCommand(command, t),
-      });
+    if (isLocked && onOfferUnlock && navigation.isFocused()) {
+      onOfferUnlock();
+    } else {
+      const message = describeCommand(command, t);
+      showToast({ tone: 'warning', title: t('commands.lateCancel.toast'), message });
+    }
   }
 
   return useSubmit({
-    mutationFn(command) {
+    mutationFn() {
       if (connectionError) throw connectionError;
-      return deviceService.cancelCommand(command.deviceId, command.id);
+      return deviceService.cancelCommand(deviceId, commandId);
     },
     onSuccess: (command) => storeCommand(queryClient, command),
     onError(error) {

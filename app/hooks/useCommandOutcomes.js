@@ -12,7 +12,7 @@ import { useServices } from './useServices';
  * Tracks each of `commands` that is seen pending or is passed to `trackCommand`. When a tracked
  * command ends, it announces the outcome, plays a haptic and reads the device again.
  */
-export function useCommandOutcomes(commands) {
+export function useCommandOutcomes(deviceId, commands) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { haptics } = useServices();
@@ -26,7 +26,7 @@ export function useCommandOutcomes(commands) {
     AccessibilityInfo.announceForAccessibility(describeCommand(command, t));
     if (isUndeliveredCommand(command)) haptics.playError();
     else haptics.playSuccess();
-    queryClient.invalidateQueries({ queryKey: deviceKeys.detail(command.deviceId) });
+    queryClient.invalidateQueries({ queryKey: deviceKeys.detail(deviceId) });
   }
 
   const handleCommand = useEffectEvent((command) => {

@@ -1,16 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { SECOND_MS } from '@tenlo/domain/durations';
 import { matchesSearchQuery } from '@tenlo/domain/search';
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
-import { loadInventoryPage } from '../redux/inventoryThunks';
-import { CURSOR_PAGING, deviceKeys, flattenPages, keepFirstPage } from '../services/deviceQueries';
-import { useConnectionError } from './useConnectionError';
+import { getTotalCount } from '../redux/slices/inventoryCache';
 import { useInventoryCache } from './useInventoryCache';
-import { useSession } from './useSession';
-
-const STALE_TIME_MS = 15 * SECOND_MS;
+import { useInventoryPages } from './useInventoryPages';
+import { usePendingRowPolling } from './usePendingRowPolling';
 
 function filterDevices(devices, status, searchText) {
   return devices.filter(
@@ -20,69 +13,40 @@ function filterDevices(devices, status, searchText) {
   );
 }
 
-function sumCounts(statusCounts = {}) {
-  return Object.values(statusCounts).reduce((total, count) => total + count, 0);
-}
-
 /**
  * The current store's devices with `status` (null for all) that match `searchText`. The cache
  * answers until the server does. `error` is set while the devices cannot be brought up to date.
  */
 export function useInventory({ status, searchText }) {
-  const dispatch = useDispatch();
-  const queryClient = useQueryClient();
-  const { store } = useSession();
-  const filter = { storeId: store.id, status, q: searchText || null };
+  const pages = useInventoryPages({ status, searchText });
+  const cache = useInventoryCache(pages.updatedAt);
+  const { isLoading, error, pageError, refreshList, loadMore } = pages;
 
-  const query = useInfiniteQuery({
-    ...CURSOR_PAGING,
-    queryKey: deviceKeys.list(filter),
-    queryFn: ({ pageParam: cursor, signal }) =>
-      dispatch(loadInventoryPage({ ...filter, cursor }, signal)),
-    enabled: useIsFocused(),
-    staleTime: STALE_TIME_MS,
-    refetchOnReconnect: 'always',
-  });
-  const cache = useInventoryCache(query.dataUpdatedAt);
-
-  const pageError = query.isFetchNextPageError ? query.error : null;
-  const error = useConnectionError() ?? (pageError ? null : query.error);
-
-  const loadedDevices = useMemo(() => flattenPages(query.data, 'devices'), [query.data]);
-  const needsCache = !query.data || (error !== null && query.hasNextPage);
+  const needsCache = !pages.devices || error !== null;
   const cachedDevices = useMemo(
     () => (needsCache && cache ? filterDevices(cache.devices, status, searchText) : []),
     [needsCache, cache, status, searchText],
   );
-  const isCached = !query.data || cachedDevices.length > loadedDevices.length;
-  const totalCount = sumCounts(cache?.statusCounts);
+  const isCached = !pages.devices || cachedDevices.length > pages.devices.length;
+  const devices = isCached ? cachedDevices : pages.devices;
+  usePendingRowPolling(devices);
+
+  const totalCount = cache ? getTotalCount(cache) : 0;
   const cachedCount = cache?.devices.length ?? 0;
 
-  function refreshList() {
-    // A refetch reads every loaded page again, one after another.
-    queryClient.setQueryData(deviceKeys.list(filter), keepFirstPage, {
-      updatedAt: query.dataUpdatedAt,
-    });
-    return query.refetch();
-  }
-
-  function loadMore() {
-    if (!error && query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
-  }
-
   return {
-    devices: isCached ? cachedDevices : loadedDevices,
-    updatedAt: isCached ? cache?.updatedAt : query.dataUpdatedAt,
+    devices,
+    updatedAt: isCached ? cache?.updatedAt : pages.updatedAt,
     statusCounts: cache?.statusCounts,
     totalCount,
     cachedCount,
     hasData: cache !== null,
     isPartial: isCached && cachedCount < totalCount,
-    isLoading: query.isPending && !error,
-    hasMore: query.hasNextPage && !error,
+    hasMore: pages.hasNextPage && !error,
+    isLoading,
     error,
     pageError,
-    refresh: refreshList,
+    refreshList,
     loadMore,
   };
 }

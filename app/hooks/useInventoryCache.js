@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '@tenlo/domain/durations';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { synchronizeInventory } from '../redux/inventoryThunks';
 import { selectInventoryCache } from '../redux/slices/inventoryCache';
@@ -14,12 +15,18 @@ export function useInventoryCache(listUpdatedAt) {
   const dispatch = useDispatch();
   const cache = useSelector(selectInventoryCache);
   const dueAt = cache?.isSynchronized ? cache.updatedAt + SYNCHRONIZATION_INTERVAL_MS : 0;
+  const isDue = cache !== null && listUpdatedAt > dueAt;
 
-  useQuery({
+  // A query, so that leaving the store aborts its requests.
+  const { refetch } = useQuery({
     queryKey: ['inventorySynchronization', cache?.storeId],
     queryFn: ({ signal }) => dispatch(synchronizeInventory(cache.storeId, signal)),
-    enabled: cache !== null && listUpdatedAt > dueAt,
+    enabled: false,
   });
+
+  useEffect(() => {
+    if (isDue) refetch({ cancelRefetch: false });
+  }, [isDue, listUpdatedAt, refetch]);
 
   return cache;
 }

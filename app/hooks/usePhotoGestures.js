@@ -22,13 +22,32 @@ export function usePhotoGestures(onSwipe) {
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   }
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
-    scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
-  });
+  /** The offset at `nextScale` that keeps the photo's point under `focus` in the same position. */
+  function getZoomOffset(focus, nextScale) {
+    'worklet';
+    const ratio = nextScale / scale.get();
+    const { x, y } = clampOffset(offset.get());
+    return {
+      x: (focus.x - frameSize.get().width / 2) * (1 - ratio) + x * ratio,
+      y: (focus.y - frameSize.get().height / 2) * (1 - ratio) + y * ratio,
+    };
+  }
+
+  const pinch = Gesture.Pinch()
+    .withTestId('photo-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const nextScale = clamp(scale.get() * scaleChange, 1, MAX_SCALE);
+      offset.set(getZoomOffset({ x: focalX, y: focalY }, nextScale));
+      scale.set(nextScale);
+    });
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .onStart(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE)));
+    .onStart(({ x, y }) => {
+      const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
+      offset.set(withTiming(getZoomOffset({ x, y }, nextScale)));
+      scale.set(withTiming(nextScale));
+    });
 
   const pan = Gesture.Pan()
     .withTestId('photo-drag')

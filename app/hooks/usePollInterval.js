@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@tenlo/domain/durations';
-import { useRef } from 'react';
+import { useState } from 'react';
 
 // A connected phone answers within seconds. One that is switched off can take days.
 const POLL_STEPS = [
@@ -10,18 +10,16 @@ const POLL_STEPS = [
 ];
 
 /**
- * Returns a function that maps the awaited command to a `refetchInterval`: false without one, and
- * otherwise an interval that grows for as long as the command stays the same.
+ * Returns a function that maps an awaited command to a `refetchInterval`: false without one, and
+ * otherwise an interval that grows with the time since that command was first passed.
  */
 export function usePollInterval() {
-  const pollRef = useRef(null);
+  const [startTimesById] = useState(() => new Map());
 
   return function getPollInterval(command) {
     if (!command) return false;
-    if (pollRef.current?.commandId !== command.id) {
-      pollRef.current = { commandId: command.id, startedAt: Date.now() };
-    }
-    const elapsedMs = Date.now() - pollRef.current.startedAt;
+    if (!startTimesById.has(command.id)) startTimesById.set(command.id, Date.now());
+    const elapsedMs = Date.now() - startTimesById.get(command.id);
     return POLL_STEPS.find(({ untilMs }) => elapsedMs < untilMs).intervalMs;
   };
 }

@@ -9,14 +9,14 @@ import { useDeviceDetail } from '../hooks/useDeviceDetail';
 export function DeviceDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const detail = useDeviceDetail(route.params.deviceId);
-  const { device, error, refresh } = detail;
+  const { device, isLoading, isMissing, error, refreshDevice } = detail;
   const header = <TopBar title={t('device.title')} onBack={navigation.goBack} />;
 
-  if (error?.reason === 'not_found') {
+  if (isMissing) {
     return (
       <Screen centered header={header}>
         <Panel>
-          <ErrorView error={error} icon="search-outline" tone="neutral">
+          <ErrorView error={{ reason: 'not_found' }} icon="search-outline" tone="neutral">
             <Button
               label={t('device.backToInventory')}
               onPress={() => navigation.popTo('Home', { screen: 'Inventory' })}
@@ -27,16 +27,16 @@ export function DeviceDetailScreen({ navigation, route }) {
     );
   }
 
-  if (error && !device) {
+  if (error && !device && !isLoading) {
     return (
       <Screen centered header={header}>
-        <LoadErrorPanel error={error} onRetry={refresh} />
+        <LoadErrorPanel error={error} onRetry={refreshDevice} />
       </Screen>
     );
   }
 
   return (
-    <Screen header={header} refreshControl={<PullToRefresh onRefresh={refresh} />}>
+    <Screen header={header} refreshControl={<PullToRefresh onRefresh={refreshDevice} />}>
       {device ? <DeviceDetails key={device.id} {...detail} /> : <DeviceSkeleton />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { formatImei } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ErrorNotice, Notice, Screen, Spinner, TopBar } from '../components/common';
+import { Button, ErrorNotice, Notice, Screen, Spinner, TopBar } from '../components/common';
 import { ImeiScanner } from '../components/enroll/ImeiScanner';
 import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useDeviceLookup } from '../hooks/useDeviceLookup';
@@ -11,11 +11,22 @@ export function DeviceScanScreen({ navigation }) {
   const lookup = useDeviceLookup(({ id: deviceId }) => {
     if (navigation.isFocused()) navigation.replace('DeviceDetail', { deviceId });
   });
-  const cameraPermission = useCameraPermission();
-  const showsHint = cameraPermission.status !== 'denied' && !lookup.missingImei && !lookup.error;
+  const isCameraDenied = useCameraPermission().status === 'denied';
+  const showsHint = !isCameraDenied && !lookup.missingImei && !lookup.error;
 
   return (
-    <Screen header={<TopBar title={t('inventory.scan.title')} onBack={navigation.goBack} />}>
+    <Screen
+      header={<TopBar title={t('inventory.scan.title')} onBack={navigation.goBack} />}
+      footer={
+        isCameraDenied && (
+          <Button
+            icon="search-outline"
+            label={t('inventory.scan.typeInstead')}
+            onPress={navigation.goBack}
+          />
+        )
+      }
+    >
       <ImeiScanner
         onImei={lookup.submit}
         deniedMessage={t('inventory.scan.denied')}

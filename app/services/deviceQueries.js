@@ -36,6 +36,10 @@ export function invalidateDevices(queryClient) {
   return queryClient.invalidateQueries({ queryKey: deviceKeys.all });
 }
 
+export function invalidateLists(queryClient) {
+  return queryClient.invalidateQueries({ queryKey: deviceKeys.lists });
+}
+
 /** Returns `{ queryKey, device, updatedAt }` for each list that has the device, newest first. */
 export function findListEntries(queryClient, deviceId) {
   return queryClient
@@ -64,7 +68,7 @@ export function updateListedDevice(queryClient, device) {
       updatedAt,
     });
   }
-  if (needsRefetch) queryClient.invalidateQueries({ queryKey: deviceKeys.lists });
+  if (needsRefetch) invalidateLists(queryClient);
 }
 
 /** Shows an issued or cancelled `command` in its history at once, then reads the device again. */

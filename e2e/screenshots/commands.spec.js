@@ -20,6 +20,7 @@ import {
 import { holdRequests, keepScrolledTo } from '../support/preview.js';
 import { expect, test } from '../support/screenshotTest.js';
 
+const ISSUE_URL = /\/commands$/;
 const HISTORY_URL = /\/commands\?/;
 
 test.beforeEach(({ server }) => seedDemoData(server));
@@ -57,7 +58,7 @@ test('sheets and outcomes', async ({ page, server, openAppAs, captureState }) =>
 
   await getCommandButton(page, 'Unlock').click();
   await captureState('07-unlock-sheet', 'Unlock this phone?');
-  await page.route(/\/commands$/, (route) => route.abort());
+  await page.route(ISSUE_URL, (route) => route.abort());
   await pressButton(page, 'Unlock phone');
   await captureState('08-request-failed', 'No connection');
   await dismissSheet(page);
@@ -85,6 +86,11 @@ test('a phone that is not connected', async ({ page, openAppAs, captureState }) 
   await openDevice(page, DEMO_DEVICES.notConnected);
   await getCommandButton(page, 'Lock').click();
   await captureState('12-lock-not-connected', 'is not connected yet');
+
+  await holdRequests(page, ISSUE_URL);
+  await pressButton(page, 'Lock phone');
+  await dismissSheet(page);
+  await captureState('18-sending', 'Sending the lock');
 });
 
 test('long texts and a long history', async ({ page, server, openApp, captureState }) => {
@@ -103,6 +109,8 @@ test('long texts and a long history', async ({ page, server, openApp, captureSta
   await applyLongNames(server, device);
   await openApp(admin);
   await getDeviceRow(page, { customerRef: LONG_CUSTOMER_REF }).click();
+  // On a phone, a multiline field grows with its text.
+  await page.addStyleTag({ content: 'textarea { field-sizing: content; }' });
 
   await getCommandButton(page, 'Message').click();
   await page.getByRole('textbox').fill(`${LONG_MESSAGE} Gracias.`);

@@ -31,7 +31,7 @@ test('each status', async ({ page, openAppAs, captureState }) => {
   await expect(page.getByRole('progressbar')).toBeHidden();
   await captureState('02-photo-viewer');
   await page.route(/\/photos\/box$/, (route) => route.abort());
-  await pressButton(page, 'View photo: Box');
+  await page.getByRole('radio', { name: 'View photo: Box' }).click();
   await captureState('03-photo-error', 'The photo did not load');
   await goBack(page);
   await goBack(page);

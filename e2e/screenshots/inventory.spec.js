@@ -129,7 +129,7 @@ test('long names and five-digit counts', async ({
 
   await waitForCache(page);
   await context.setOffline(true);
-  await captureState('18-partial-cache', 'are saved on this phone');
+  await captureState('18-partial-cache', 'Only the newest');
 
   await searchInventory(page, 'nokia');
   await captureState('19-partial-cache-no-match', 'No matches');

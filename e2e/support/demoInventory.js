@@ -28,7 +28,7 @@ export async function applyLongNames({ context: { database } }, device) {
     LONG_STORE_NAME,
   ]);
   await database.execute(
-    'UPDATE devices SET customer_ref = $1, model = $2 WHERE customer_ref = $3',
+    "UPDATE devices SET customer_ref = $1, brand = 'Samsung', model = $2 WHERE customer_ref = $3",
     [LONG_CUSTOMER_REF, 'Galaxy A25 5G Enterprise Edition 256 GB', device.customerRef],
   );
 }

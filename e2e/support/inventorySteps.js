@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import { pressButton } from './accountSteps.js';
 
 export function getDeviceRow(page, { customerRef }) {
-  return page.getByTestId('device-list').getByRole('button', { name: `${customerRef} ·` });
+  const customerRefText = page.getByText(customerRef, { exact: true });
+  return page.getByTestId('device-list').getByRole('button').filter({ has: customerRefText });
 }
 
 export function searchInventory(page, text) {

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-qr-code';
 import { expectText, pressButton } from '../support/interactions';
-import { openDeviceDetail, waitForSheetToClose } from '../support/inventoryFactories';
+import {
+  ACTIVATION_CODE_ROUTE,
+  openDeviceDetail,
+  waitForSheetToClose,
+} from '../support/inventoryFactories';
 import { pressHardwareBack } from '../support/renderApp';
-
-const CODE_ROUTE = /activation-code$/;
 
 const findQrCode = () => screen.findByLabelText('Activation QR code');
 
@@ -17,12 +19,12 @@ test('advises connecting the phone, and issues no code until asked', async () =>
   const { proxy } = await openDeviceDetail({ connectedAt: null });
 
   await expectText('Connect it before handing it over');
-  expect(proxy.getRequests(CODE_ROUTE)).toEqual([]);
+  expect(proxy.getRequests(ACTIVATION_CODE_ROUTE)).toEqual([]);
 });
 
 test('shows the code as a QR code and as text', async () => {
   const { device, proxy } = await openDeviceDetail({ connectedAt: null });
-  proxy.stubResponses(CODE_ROUTE, 201, { activationCode: 'ABCD2345' });
+  proxy.stubResponses(ACTIVATION_CODE_ROUTE, 201, { activationCode: 'ABCD2345' });
 
   await showQrCode();
 
@@ -52,7 +54,7 @@ test('keeps the code when its sheet is opened again', async () => {
 
   await showQrCode();
 
-  expect(proxy.getRequests(CODE_ROUTE)).toHaveLength(1);
+  expect(proxy.getRequests(ACTIVATION_CODE_ROUTE)).toHaveLength(1);
 });
 
 test('does not detach a phone that connected after the screen loaded', async () => {
@@ -62,12 +64,12 @@ test('does not detach a phone that connected after the screen loaded', async () 
   await pressButton('Show QR code');
 
   await expectText('Phone connected');
-  expect(proxy.getRequests(CODE_ROUTE)).toEqual([]);
+  expect(proxy.getRequests(ACTIVATION_CODE_ROUTE)).toEqual([]);
 });
 
 test('issues the code on Retry after a failed request', async () => {
   const { proxy } = await openDeviceDetail({ connectedAt: null });
-  const restoreRequests = proxy.dropRequests(CODE_ROUTE);
+  const restoreRequests = proxy.dropRequests(ACTIVATION_CODE_ROUTE);
   await pressButton('Show QR code');
   await expectText('No connection');
   restoreRequests();
@@ -83,7 +85,7 @@ test('warns an administrator before detaching a connected phone', async () => {
   await pressButton('Reconnect this phone');
 
   await expectText(/It disconnects at once/);
-  expect(proxy.getRequests(CODE_ROUTE)).toEqual([]);
+  expect(proxy.getRequests(ACTIVATION_CODE_ROUTE)).toEqual([]);
 });
 
 test('shows a code once an administrator confirms the reconnection', async () => {

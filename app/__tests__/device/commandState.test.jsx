@@ -6,19 +6,21 @@ import { expectText, pressButton } from '../support/interactions';
 import {
   DEVICE_ROUTE,
   HISTORY_ROUTE,
-  confirmLock,
+  createDevice,
   deliverCommands,
   expectStatus,
+  findDeviceRow,
+  issueLock,
   openDevice,
   openDeviceDetail,
   openInventory,
-  waitForSheetToClose,
+  pressDeviceRow,
 } from '../support/inventoryFactories';
+import { createSignedInPhone, renderApp } from '../support/renderApp';
 
 async function openPendingLock(options) {
   const phone = await openDeviceDetail(options);
-  await confirmLock();
-  await waitForSheetToClose();
+  await issueLock();
   return phone;
 }
 
@@ -81,8 +83,35 @@ test('offers an unlock when the cancelled lock was already delivered', async () 
 
   await pressButton('Cancel the lock');
 
-  await expectText('The lock already arrived. Unlock the phone?');
+  await expectText('The lock already arrived');
   expect(screen.getByRole('button', { name: 'Unlock phone' })).toBeEnabled();
+});
+
+test('does not replace an open message sheet with the offer to unlock', async () => {
+  const phone = await openPendingLock();
+  phone.proxy.holdResponses(HISTORY_ROUTE);
+  const releaseCancellation = phone.proxy.holdResponses(/\/cancel$/);
+  deliverCommands(phone);
+  await pressButton('Cancel the lock');
+  await pressButton('Message');
+
+  releaseCancellation();
+
+  await expectText('Too late to cancel');
+  expect(screen.getByRole('button', { name: 'Send message' })).toBeOnTheScreen();
+});
+
+test('shows a pending lock offline, without its history', async () => {
+  const phone = await createSignedInPhone();
+  const device = createDevice(phone);
+  await issueCommand(phone.employee, device, 'lock');
+  await renderApp(phone);
+  await findDeviceRow(device);
+  phone.services.network.setOnline(false);
+
+  await pressDeviceRow(device);
+
+  await expectText('It arrives when the phone is online.');
 });
 
 test('keeps a lock pending when it is cancelled offline', async () => {

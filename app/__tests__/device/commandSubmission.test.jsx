@@ -1,5 +1,9 @@
+import { advanceClock } from '@tenlo/dev/testing/accountFactories.js';
 import { issueCommand } from '@tenlo/dev/testing/deviceFactories.js';
+import { LIFETIMES_MS } from '@tenlo/domain/durations';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { passVerification } from '../support/enrollmentSteps';
 import { expectText, fillField, pressButton } from '../support/interactions';
 import {
   ISSUE_ROUTE,
@@ -23,6 +27,13 @@ async function sendMessage(text) {
   await pressButton('Send message');
 }
 
+async function closeSheetDuringLock() {
+  await confirmLock();
+  await screen.findByRole('button', { name: 'Lock phone', busy: true });
+  pressHardwareBack();
+  await waitForSheetToClose();
+}
+
 test('sends one lock for a double tap', async () => {
   const { proxy } = await openDeviceDetail();
   await pressButton('Lock');
@@ -44,6 +55,15 @@ test.each([
   await typeMessage(text);
 
   expect(getButton('Send message')).toBeDisabled();
+});
+
+test('focuses the message field once its sheet has opened', async () => {
+  await openDeviceDetail();
+  TextInput.prototype.focus.mockClear();
+
+  await pressButton('Message');
+
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
 });
 
 test('sends a message of 160 emoji', async () => {
@@ -111,6 +131,42 @@ test('shows a lock whose response was lost once its sheet is closed', async () =
   await pressButton('Cancel');
 
   await expectText('Lock is on its way');
+});
+
+test('allows no other command while the request of a closed sheet is in flight', async () => {
+  const { proxy } = await openDeviceDetail();
+  proxy.holdResponses(ISSUE_ROUTE);
+
+  await closeSheetDuringLock();
+
+  await expectText('Sending the lock…');
+  expect(getButton('Message')).toBeDisabled();
+});
+
+test('shows a lock whose response is lost after its sheet was closed', async () => {
+  const { proxy } = await openDeviceDetail();
+  const acceptedRequest = new Promise((resolve) => {
+    proxy.interceptRequests(ISSUE_ROUTE, (request) =>
+      request.forwardToApi().then(() => resolve(request)),
+    );
+  });
+  await closeSheetDuringLock();
+
+  (await acceptedRequest).dropConnection();
+
+  await expectText('Lock is on its way');
+});
+
+test('shows no expiry error in a sheet once the checks have been passed again', async () => {
+  const { api } = await openDeviceDetail();
+  await advanceClock(api, LIFETIMES_MS.faceCheck);
+  await confirmLock();
+
+  await passVerification();
+
+  await waitFor(() => expect(screen.queryByText('Validate presence')).not.toBeOnTheScreen());
+  await expectText('Lock this phone?');
+  expect(screen.queryByText('Your face check expired')).not.toBeOnTheScreen();
 });
 
 test("shows a colleague's pending command after a 409", async () => {

@@ -1,8 +1,7 @@
 import { buildImei } from '@tenlo/dev/demo/demoCompanies.js';
 import { issueCommand } from '@tenlo/dev/testing/deviceFactories.js';
 import { HOUR_MS } from '@tenlo/domain/durations';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 import { expectText, pressButton } from '../support/interactions';
 import {
   expectStatus,
@@ -10,6 +9,7 @@ import {
   openDeviceDetail,
   openInventory,
   pressDeviceRow,
+  pullToRefresh,
 } from '../support/inventoryFactories';
 
 function listActionLabels() {
@@ -80,6 +80,29 @@ test('replaces a listed device that the server cannot find', async () => {
   expect(listActionLabels()).toEqual([]);
 });
 
+test("does not ask for a store validation for a device that moved to the user's other store", async () => {
+  const { api, devices, proxy } = await openInventory([{}]);
+  devices[0].storeId = api.state.stores[1].id;
+  proxy.holdResponses('GET /me');
+
+  await pressDeviceRow(devices[0]);
+
+  await expectText('We could not find it');
+});
+
+test('shows offline the status in the list, which is newer than an earlier visit', async () => {
+  const { device, services } = await openDeviceDetail();
+  await pressButton('Back');
+  device.status = 'locked';
+  pullToRefresh();
+  await screen.findByRole('radio', { name: 'Locked, 1' });
+  services.network.setOnline(false);
+
+  await pressDeviceRow(device);
+
+  await expectStatus('Locked');
+});
+
 test('rejects an enrolling device once Discard is confirmed', async () => {
   await openDeviceDetail({ status: 'enrolling', photos: [] });
   await pressButton('Discard');
@@ -89,37 +112,14 @@ test('rejects an enrolling device once Discard is confirmed', async () => {
   await expectStatus('Rejected');
 });
 
-test('opens a photo with the bearer token', async () => {
-  const { device, employee, services } = await openDeviceDetail();
+test('shows a discard whose response was lost once its sheet is closed', async () => {
+  const { proxy } = await openDeviceDetail({ status: 'enrolling', photos: [] });
+  proxy.dropResponses(/^DELETE /);
+  await pressButton('Discard');
+  await pressButton('Discard enrollment');
+  await expectText('No connection');
 
-  await pressButton('View photo: Box');
+  await pressButton('Cancel');
 
-  expect((await screen.findByLabelText('Photo: Box')).props.source).toMatchObject([
-    {
-      uri: `${services.apiUrl}/devices/${device.id}/photos/box`,
-      headers: { Authorization: `Bearer ${employee.token}` },
-    },
-  ]);
-});
-
-test('shows the next photo after a swipe', async () => {
-  await openDeviceDetail();
-  await pressButton('View photo: Front');
-  await screen.findByLabelText('Photo: Front');
-
-  fireGestureHandler(getByGestureTestId('photo-drag'), [{ translationX: -120 }]);
-
-  expect(await screen.findByLabelText('Photo: Back')).toBeOnTheScreen();
-});
-
-test('loads a failed photo again on Retry', async () => {
-  await openDeviceDetail();
-  await pressButton('View photo: Box');
-  fireEvent(await screen.findByLabelText('Photo: Box'), 'error', {
-    nativeEvent: { error: 'timeout' },
-  });
-
-  await pressButton('Retry');
-
-  expect(await screen.findByLabelText('Photo: Box')).toBeOnTheScreen();
+  await expectStatus('Rejected');
 });

@@ -4,10 +4,14 @@ import { LIFETIMES_MS, MINUTE_MS, SECOND_MS } from '@tenlo/domain/durations';
 import { act, renderHook } from '@testing-library/react-native';
 import { usePollInterval } from '../../hooks/usePollInterval';
 import { expectText, pressButton } from '../support/interactions';
-import { openDevice, openDeviceDetail, openInventory } from '../support/inventoryFactories';
+import {
+  ACTIVATION_CODE_ROUTE,
+  openDevice,
+  openDeviceDetail,
+  openInventory,
+} from '../support/inventoryFactories';
 
 const DEVICE_READ_ROUTE = /^GET \/devices\//;
-const CODE_ROUTE = /activation-code$/;
 
 // The fake clock also follows real time, because the app talks to a real HTTP server.
 beforeEach(() =>
@@ -74,7 +78,7 @@ test('renews the activation code when it expires', async () => {
   const { proxy, services } = await openDeviceDetail({ connectedAt: null });
   await pressButton('Show QR code');
   await expectText(/^New code in /);
-  proxy.stubResponses(CODE_ROUTE, 201, { activationCode: 'WXYZ6789' });
+  proxy.stubResponses(ACTIVATION_CODE_ROUTE, 201, { activationCode: 'WXYZ6789' });
   services.appState.setForeground(false);
   jest.setSystemTime(Date.now() + LIFETIMES_MS.activationCode - SECOND_MS);
 

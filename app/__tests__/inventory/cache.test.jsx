@@ -10,8 +10,10 @@ import {
   expectNoDeviceRow,
   expectStatus,
   findDeviceRow,
+  openDevice,
   openInventory,
   pressDeviceRow,
+  pullToRefresh,
   queryDeviceRow,
   waitForStoredCache,
 } from '../support/inventoryFactories';
@@ -63,6 +65,47 @@ test('falls back to the cache when the server is down and the network is up', as
   expect(await findDeviceRow(phone.devices[0])).toBeOnTheScreen();
 });
 
+test('keeps the outage notice while the request for another chip is in flight', async () => {
+  const { proxy } = await openInventory([{}]);
+  proxy.dropRequests(LIST_ROUTE);
+  pullToRefresh();
+  await expectText('Could not update');
+  proxy.holdResponses(LIST_ROUTE);
+
+  await pressControl('radio', 'Active, 1');
+
+  expect(screen.getByText('Could not update')).toBeOnTheScreen();
+});
+
+test('fills the cache at the next refresh after a failed attempt', async () => {
+  const phone = await createSignedInPhone();
+  const devices = createDevices(phone, 60);
+  // The first request is for the list on screen, and the second is for the cache.
+  phone.proxy.interceptRequests(LIST_ROUTE, ({ forwardToApi, relayToApp, sendStatus }) =>
+    phone.proxy.getRequests(LIST_ROUTE).length === 2
+      ? sendStatus(503, { reason: 'service_unavailable' })
+      : forwardToApi().then(relayToApp),
+  );
+  await renderApp(phone);
+  await waitFor(() => expect(phone.proxy.getRequests(LIST_ROUTE)).toHaveLength(2));
+
+  pullToRefresh();
+
+  await waitForStoredCache(phone);
+  expect(phone.services.keyValueStorage.items.get(CACHE_KEY)).toContain(devices.at(-1).imei);
+});
+
+test('does not write the cache again for a device that has not changed', async () => {
+  const phone = await openInventory([{}]);
+  await waitForStoredCache(phone);
+  const { setItem } = phone.services.keyValueStorage;
+  setItem.mockClear();
+
+  await openDevice(phone.devices[0]);
+
+  expect(setItem).not.toHaveBeenCalledWith(CACHE_KEY, expect.anything());
+});
+
 test('updates the list by itself when the connection returns', async () => {
   const phone = await openInventory([{}]);
   phone.services.network.setOnline(false);
@@ -109,7 +152,7 @@ test('says when the cache holds only part of the store', async () => {
 
   phone.services.network.setOnline(false);
 
-  await expectText('Only 600 of 700 devices are saved on this phone.');
+  await expectText('Only the newest 600 of 700 are available.');
 });
 
 test('keeps every stored value under 1 MB for 20,000 devices with the longest fields', async () => {

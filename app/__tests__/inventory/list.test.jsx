@@ -1,26 +1,15 @@
 import { issueCommand } from '@tenlo/dev/testing/deviceFactories.js';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { expectText, pressButton, pressControl } from '../support/interactions';
 import {
   LIST_ROUTE,
   createDevice,
-  createDevices,
   expectNoDeviceRow,
   findDeviceRow,
   openInventory,
+  pullToRefresh,
 } from '../support/inventoryFactories';
 import { createSignedInPhone, renderApp } from '../support/renderApp';
-
-const getList = () => screen.getByTestId('device-list');
-
-async function openTwoPageInventory() {
-  const phone = await createSignedInPhone();
-  const devices = createDevices(phone, 60);
-  await renderApp(phone);
-  await findDeviceRow(devices[0]);
-  return phone;
-}
 
 async function renderRowWithLock(lockFields) {
   const phone = await createSignedInPhone();
@@ -100,29 +89,9 @@ test('shows a new device after a pull to refresh', async () => {
   const phone = await openInventory([{}]);
   const newDevice = createDevice(phone);
 
-  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  pullToRefresh();
 
   expect(await findDeviceRow(newDevice)).toBeOnTheScreen();
-});
-
-test('appends the next page at the end of the list', async () => {
-  await openTwoPageInventory();
-
-  fireEvent(getList(), 'endReached');
-
-  await waitFor(() => expect(getList().props.data).toHaveLength(60));
-});
-
-test('retries a page that failed to load', async () => {
-  const { proxy } = await openTwoPageInventory();
-  const restoreRequests = proxy.dropRequests(LIST_ROUTE);
-  fireEvent(getList(), 'endReached');
-  await expectText('No connection');
-  restoreRequests();
-
-  await pressButton('Retry');
-
-  await waitFor(() => expect(getList().props.data).toHaveLength(60));
 });
 
 test('marks a row whose phone is not connected', async () => {

@@ -1,7 +1,8 @@
 import { addDevice } from '@tenlo/dev/memory/devices.js';
 import { generateImei } from '@tenlo/dev/testing/deviceFactories.js';
 import { PHOTO_KINDS } from '@tenlo/domain/devices';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { pressButton } from './interactions';
 import { createSignedInPhone, renderApp } from './renderApp';
 
@@ -9,6 +10,7 @@ export const CACHE_KEY = 'tenlo:inventoryCache';
 export const LIST_ROUTE = 'GET /devices';
 export const DEVICE_ROUTE = /^GET \/devices\/[\w-]+$/;
 export const HISTORY_ROUTE = /^GET .*\/commands$/;
+export const ACTIVATION_CODE_ROUTE = /activation-code$/;
 export const ISSUE_ROUTE = /^POST .*\/commands$/;
 
 /** Adds the store's newest device to the API. By default it is active and connected. */
@@ -76,6 +78,22 @@ export function waitForStoredCache({ services }) {
   return waitFor(() =>
     expect(JSON.parse(services.keyValueStorage.items.get(CACHE_KEY)).isSynchronized).toBe('true'),
   );
+}
+
+/** Pulls down the topmost screen. */
+export function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+}
+
+export async function scanToFind({ services }, imei) {
+  await pressButton('Scan to find');
+  await services.camera.scanBarcode(imei);
+}
+
+/** Resolves once the lock is pending and its sheet has closed. */
+export async function issueLock() {
+  await confirmLock();
+  await waitForSheetToClose();
 }
 
 export async function confirmLock() {

@@ -1,47 +1,54 @@
 import { getAvailableCommandTypes, isStatusCommand } from '@tenlo/domain/commands';
 import { isControllable } from '@tenlo/domain/devices';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { COMMAND_ICONS } from '../../constants/deviceAppearance';
 import { spacingScale } from '../../constants/tokens';
-import { useCommandCancellation } from '../../hooks/useCommandCancellation';
 import { useCommandOutcomes } from '../../hooks/useCommandOutcomes';
 import { useCommandSubmission } from '../../hooks/useCommandSubmission';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import { isPendingCommand, isUndeliveredCommand } from '../../utils/commandStates';
+import { Notice, Spinner } from '../common';
 import { CommandButton } from './CommandButton';
 import { CommandNotice } from './CommandNotice';
 import { CommandSheet } from './CommandSheet';
 
 /** The latest status change and message, if pending or tracked. A failed status change stays. */
-function selectNoticeCommands(commands, isTracked) {
-  const statusCommand = commands.find(({ type }) => isStatusCommand(type));
-  const messages = commands.filter(({ type }) => !isStatusCommand(type));
-  const message = messages.find(isPendingCommand) ?? messages.find(isTracked);
+function selectNoticeCommands({ statusCommand, messages, isTracked }) {
   const showsStatusCommand =
     statusCommand &&
     (isPendingCommand(statusCommand) ||
       isUndeliveredCommand(statusCommand) ||
       isTracked(statusCommand));
+  const message = messages.find(isPendingCommand) ?? messages.find(isTracked);
   return [showsStatusCommand && statusCommand, message].filter(Boolean);
 }
 
 /** The commands that the user may send to `device`, and the state of those in progress. */
 export function CommandControls({ device, commands }) {
+  const { t } = useTranslation();
   const { permissions } = useSession();
-  const isOnline = useIsOnline();
-  const { isTracked, trackCommand } = useCommandOutcomes(commands);
-  const submission = useCommandSubmission(device, trackCommand);
-  const cancellation = useCommandCancellation(() =>
-    submission.openSheet('unlock', { isAfterLateCancel: true }),
+
+  // `commands` is empty offline, and holds only the loaded pages of the history.
+  const statusCommand =
+    commands.find(({ type }) => isStatusCommand(type)) ?? device.lastStatusCommand;
+  const messages = commands.filter(({ type }) => !isStatusCommand(type));
+  const { isTracked, trackCommand } = useCommandOutcomes(
+    device.id,
+    statusCommand ? [statusCommand, ...messages] : messages,
   );
+  const submission = useCommandSubmission(device, trackCommand);
 
   const types = getAvailableCommandTypes(device.status, permissions);
+  const isStatusChanging = [statusCommand, device.lastStatusCommand].some(isPendingCommand);
   const noticeCommands = isControllable(device.status)
-    ? selectNoticeCommands(commands, isTracked)
+    ? selectNoticeCommands({ statusCommand, messages, isTracked })
     : [];
-  const isStatusChanging = [device.lastStatusCommand, ...commands].some(
-    (command) => isPendingCommand(command) && isStatusCommand(command.type),
-  );
+
+  // The offer must not replace a sheet whose button the user is about to press.
+  const canOfferUnlock =
+    permissions.includes('unlock') && !submission.isOpen && !submission.isPending;
+  const offerUnlock = () => submission.openSheet({ type: 'unlock', isAfterLateCancel: true });
 
   return (
     <>
@@ -51,19 +58,27 @@ export function CommandControls({ device, commands }) {
             <CommandButton
               key={type}
               type={type}
-              disabled={isStatusChanging && isStatusCommand(type)}
-              isOffline={!isOnline}
-              onPress={() => submission.openSheet(type)}
+              buttonCount={types.length}
+              disabled={submission.isPending || (isStatusChanging && isStatusCommand(type))}
+              onPress={() => submission.openSheet({ type })}
             />
           ))}
         </View>
       )}
+      {submission.isPending && !submission.isOpen && (
+        <Notice
+          tone="neutral"
+          icon={COMMAND_ICONS[submission.type]}
+          title={t(`commands.${submission.type}.sending`)}
+          action={<Spinner />}
+        />
+      )}
       {noticeCommands.map((command) => (
         <CommandNotice
           key={command.id}
+          deviceId={device.id}
           command={command}
-          isCancelling={cancellation.isPending}
-          onCancel={cancellation.submit}
+          onOfferUnlock={canOfferUnlock ? offerUnlock : null}
         />
       ))}
       <CommandSheet device={device} submission={submission} />

@@ -1,6 +1,6 @@
 import { RELEASE_CONFIRMATION_WORD, isReleaseConfirmed } from '@tenlo/domain/commands';
 import { LIMITS } from '@tenlo/domain/limits';
-import { isValidText, normalizeText } from '@tenlo/domain/text';
+import { isValidText } from '@tenlo/domain/text';
 import { useTranslation } from 'react-i18next';
 import { COMMAND_ICONS } from '../../constants/deviceAppearance';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -18,12 +18,19 @@ function isInputValid({ type, messageText, confirmationText }) {
 export function CommandSheet({ device, submission }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { type, messageText } = submission;
+  const { type, messageText, isAfterLateCancel, isPending } = submission;
   const canSubmit = isOnline && isInputValid(submission);
 
-  function submitCommand() {
-    const text = type === 'message' ? normalizeText(messageText) : null;
-    submission.submit({ type, text });
+  function getTexts() {
+    const names = { name: getDeviceName(device), customerRef: device.customerRef };
+    if (!isAfterLateCancel) {
+      return { title: t(`commands.${type}.title`), message: t(`commands.${type}.message`, names) };
+    }
+    return {
+      title: t('commands.lateCancel.title'),
+      message: t('commands.lateCancel.message', names),
+      cancelLabel: t('commands.lateCancel.keepLocked'),
+    };
   }
 
   return (
@@ -31,18 +38,12 @@ export function CommandSheet({ device, submission }) {
       visible={submission.isOpen}
       icon={COMMAND_ICONS[type]}
       tone={TONES[type]}
-      title={
-        submission.isAfterLateCancel ? t('commands.lateCancel.title') : t(`commands.${type}.title`)
-      }
-      message={t(`commands.${type}.message`, {
-        name: getDeviceName(device),
-        customerRef: device.customerRef,
-      })}
+      {...getTexts()}
       confirmLabel={t(`commands.${type}.confirm`)}
       disabled={!canSubmit}
-      loading={submission.isPending}
+      loading={isPending}
       error={isOnline ? submission.error : null}
-      onConfirm={submitCommand}
+      onConfirm={submission.submit}
       onClose={submission.closeSheet}
     >
       {!isOnline && (

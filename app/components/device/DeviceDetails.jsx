@@ -13,7 +13,7 @@ import { DiscardAction } from './DiscardAction';
 import { StaleDataNotice } from './StaleDataNotice';
 import { StatusNotice } from './StatusNotice';
 
-export function DeviceDetails({ device, updatedAt, history, error, refresh }) {
+export function DeviceDetails({ device, updatedAt, history, error, refreshDevice }) {
   const { t } = useTranslation();
   const { permissions } = useSession();
   const activation = useActivation(device);
@@ -23,7 +23,7 @@ export function DeviceDetails({ device, updatedAt, history, error, refresh }) {
 
   return (
     <>
-      {error && <StaleDataNotice updatedAt={updatedAt} onRetry={refresh} />}
+      {error && <StaleDataNotice updatedAt={updatedAt} onRetry={refreshDevice} />}
       <DeviceSummary device={device} />
       {!takesCommands && <StatusNotice status={device.status} />}
       {takesCommands && !device.connectedAt && (
@@ -31,7 +31,7 @@ export function DeviceDetails({ device, updatedAt, history, error, refresh }) {
       )}
       <DiscardAction device={device} />
       <CommandControls device={device} commands={history.commands} />
-      <DevicePhotos device={device} />
+      <DevicePhotos device={device} updatedAt={updatedAt} />
       <CommandHistory device={device} history={history} isUnavailable={Boolean(error)} />
       {canConnect && device.connectedAt && (
         <Button

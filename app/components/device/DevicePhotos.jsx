@@ -8,12 +8,14 @@ function listPhotoKinds({ status, photos }) {
   return PHOTO_KINDS.filter((kind) => photos.some((photo) => photo.kind === kind));
 }
 
-export function DevicePhotos({ device }) {
+export function DevicePhotos({ device, updatedAt }) {
   const navigation = useNavigation();
   const kinds = listPhotoKinds(device);
   if (kinds.length === 0) return null;
 
   const openViewer = (initialKind) =>
     navigation.navigate('PhotoViewer', { deviceId: device.id, kinds, initialKind });
-  return <PhotoStrip deviceId={device.id} kinds={kinds} onSelect={openViewer} />;
+  return (
+    <PhotoStrip deviceId={device.id} kinds={kinds} retryKey={updatedAt} onSelect={openViewer} />
+  );
 }

@@ -1,6 +1,7 @@
+import { PHOTO_KINDS } from '@tenlo/domain/devices';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
-import { Panel, Skeleton, SkeletonBlock } from '../common';
+import { Panel, Skeleton, SkeletonBlock, SkeletonDetailRow } from '../common';
 import { RowsSkeleton } from './RowsSkeleton';
 
 const FIELD_COUNT = 3;
@@ -12,20 +13,22 @@ export function DeviceSkeleton() {
         <View style={styles.heading}>
           <SkeletonBlock style={styles.tile} />
           <View style={styles.names}>
-            <SkeletonBlock style={styles.label} />
+            <SkeletonBlock style={styles.brand} />
             <SkeletonBlock style={styles.model} />
           </View>
         </View>
         {Array.from({ length: FIELD_COUNT }, (_, index) => (
-          <View key={index} style={styles.field}>
-            <SkeletonBlock style={styles.label} />
-            <SkeletonBlock style={styles.value} />
-          </View>
+          <SkeletonDetailRow key={index} />
         ))}
       </Panel>
-      <View style={styles.actions}>
+      <View style={styles.row}>
         <Panel style={styles.action} />
         <Panel style={styles.action} />
+      </View>
+      <View style={styles.row}>
+        {PHOTO_KINDS.map((kind) => (
+          <Panel key={kind} style={styles.photo} />
+        ))}
       </View>
       <RowsSkeleton rowCount={3} />
     </Skeleton>
@@ -43,15 +46,8 @@ const styles = StyleSheet.create({
   tile: { width: sizes.largeTile, height: sizes.largeTile, borderRadius: radii.button },
   names: { flex: 1, gap: spacingScale.sm },
   model: { width: '55%', height: 20 },
-  field: {
-    height: 45,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: sizes.rowPadding,
-  },
-  label: { width: '25%' },
-  value: { width: '40%' },
-  actions: { flexDirection: 'row', gap: spacingScale.sm },
+  brand: { width: '25%' },
+  row: { flexDirection: 'row', gap: spacingScale.sm },
   action: { flex: 1, height: 66, borderRadius: radii.button },
+  photo: { flex: 1, aspectRatio: 1.1, borderRadius: radii.field },
 });

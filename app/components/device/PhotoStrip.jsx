@@ -6,14 +6,18 @@ import { radii, spacingScale } from '../../constants/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotoSources } from '../../hooks/usePhotoSources';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { Icon, Touchable } from '../common';
+import { Icon, Text, Touchable } from '../common';
+import { PHOTO_KIND_ICONS } from '../enroll/photoKindIcons';
 import { AuthorizedImage } from './AuthorizedImage';
 
-/** One slot for each kind of photo. `kinds` are those that the device has. */
-export function PhotoStrip({ deviceId, kinds, selectedKind, onSelect }) {
+/**
+ * One slot for each kind of photo. `kinds` are those that the device has. A thumbnail that failed
+ * loads again on reconnection and when `retryKey` changes.
+ */
+export function PhotoStrip({ deviceId, kinds, selectedKind, retryKey, onSelect }) {
   const styles = useStyles();
   return (
-    <View style={styles.strip}>
+    <View role={selectedKind && 'radiogroup'} style={styles.strip}>
       {PHOTO_KINDS.map((kind) => (
         <View
           key={kind}
@@ -23,7 +27,8 @@ export function PhotoStrip({ deviceId, kinds, selectedKind, onSelect }) {
             <Thumbnail
               deviceId={deviceId}
               kind={kind}
-              isSelected={kind === selectedKind}
+              isSelected={selectedKind && kind === selectedKind}
+              retryKey={retryKey}
               onPress={() => onSelect(kind)}
             />
           ) : (
@@ -35,7 +40,8 @@ export function PhotoStrip({ deviceId, kinds, selectedKind, onSelect }) {
   );
 }
 
-function Thumbnail({ deviceId, kind, isSelected, onPress }) {
+/** A radio if `isSelected` is a boolean, and otherwise a button. */
+function Thumbnail({ deviceId, kind, isSelected, retryKey, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { thumbnailSource } = usePhotoSources(deviceId, kind);
@@ -44,15 +50,17 @@ function Thumbnail({ deviceId, kind, isSelected, onPress }) {
 
   useEffect(() => {
     if (isOnline) setHasFailed(false);
-  }, [isOnline]);
+  }, [isOnline, retryKey]);
 
   return (
     <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
       aria-label={t('device.photos.open', { name: t(`device.photos.kinds.${kind}`) })}
       onPress={onPress}
       style={[styles.frame, styles.filled]}
     >
-      <Icon name="image-outline" size={22} color="hint" />
+      <Placeholder kind={kind} />
       {!hasFailed && (
         <AuthorizedImage source={thumbnailSource} onError={() => setHasFailed(true)} />
       )}
@@ -71,8 +79,20 @@ function MissingPhoto({ kind }) {
       aria-label={t('device.photos.missing', { name: t(`device.photos.kinds.${kind}`) })}
       style={[styles.frame, styles.missing]}
     >
-      <Icon name="camera-outline" size={22} color="hint" />
+      <Placeholder kind={kind} />
     </View>
+  );
+}
+
+function Placeholder({ kind }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Icon name={PHOTO_KIND_ICONS[kind]} size={18} color="body" />
+      <Text variant="tag" color="body" centered maxFontSizeMultiplier={1}>
+        {t(`device.photos.kinds.${kind}`)}
+      </Text>
+    </>
   );
 }
 
@@ -80,7 +100,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   strip: { flexDirection: 'row', gap: spacingScale.sm },
   slot: { flex: 1, aspectRatio: 1.1 },
   dimmed: { opacity: 0.5 },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
+  frame: {
+    flex: 1,
+    paddingHorizontal: spacingScale.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+  },
   filled: { overflow: 'hidden', backgroundColor: colors.hairline },
   missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.textHint },
   selection: {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -9,6 +10,7 @@ import { Notice, Spinner, TextButton } from '../common';
 export function StaleDataNotice({ updatedAt, onRetry, children }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const retry = useSubmit({ mutationFn: () => onRetry() });
 
@@ -26,7 +28,7 @@ export function StaleDataNotice({ updatedAt, onRetry, children }) {
       icon="cloud-offline"
       title={title}
       message={message}
-      announcement={joinSentences(title, message)}
+      announcement={isFocused && joinSentences(title, message)}
       action={isOnline && action}
     >
       {children}

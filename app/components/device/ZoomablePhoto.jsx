@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { radii, spacingScale } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePhotoGestures } from '../../hooks/usePhotoGestures';
 import { usePhotoSources } from '../../hooks/usePhotoSources';
+import { createThemedStyles } from '../../hooks/useTheme';
 import { Button, EmptyView, Spinner } from '../common';
 import { AuthorizedImage } from './AuthorizedImage';
 
+/** The thumbnail stands in until the full photo, about 500 KB, has loaded over it. */
 export function ZoomablePhoto({ deviceId, kind, label, onSwipe }) {
   const { t } = useTranslation();
-  const { fullSource } = usePhotoSources(deviceId, kind);
+  const styles = useStyles();
+  const { fullSource, thumbnailSource } = usePhotoSources(deviceId, kind);
   const { gesture, zoomStyle, handleLayout } = usePhotoGestures(onSwipe);
   const [loadState, setLoadState] = useState('loading');
   useAnnouncement(loadState === 'failed' && t('device.photos.error.title'));
@@ -38,8 +42,8 @@ export function ZoomablePhoto({ deviceId, kind, label, onSwipe }) {
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} onLayout={handleLayout} style={styles.frame}>
-        {loadState === 'loading' && <Spinner size="large" />}
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+        <Animated.View testID="photo-zoom" style={[StyleSheet.absoluteFill, zoomStyle]}>
+          <AuthorizedImage source={thumbnailSource} contentFit="contain" />
           <AuthorizedImage
             accessible
             label={label}
@@ -50,11 +54,22 @@ export function ZoomablePhoto({ deviceId, kind, label, onSwipe }) {
             onError={() => setLoadState('failed')}
           />
         </Animated.View>
+        {loadState === 'loading' && (
+          <View style={styles.progress}>
+            <Spinner size="large" />
+          </View>
+        )}
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-});
+  progress: {
+    alignSelf: 'center',
+    padding: spacingScale.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.card,
+  },
+}));

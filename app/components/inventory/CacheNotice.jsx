@@ -16,7 +16,7 @@ export function CacheNotice({ inventory }) {
     totalCount: formatNumber(inventory.totalCount),
   };
   return (
-    <StaleDataNotice updatedAt={inventory.updatedAt} onRetry={inventory.refresh}>
+    <StaleDataNotice updatedAt={inventory.updatedAt} onRetry={inventory.refreshList}>
       {inventory.isPartial && (
         <Text variant="meta" color="body">
           {t('inventory.stale.partial', counts)}

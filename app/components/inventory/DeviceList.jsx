@@ -1,8 +1,7 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
-import { FlatList, View } from 'react-native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
+import { FlatList, Keyboard, View } from 'react-native';
 import { radii, spacingScale } from '../../constants/tokens';
-import { useDeviceNavigation } from '../../hooks/useDeviceNavigation';
 import { useRowLayout } from '../../hooks/useRowLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Divider, ErrorNotice, Spinner } from '../common';
@@ -18,14 +17,26 @@ const getDeviceId = ({ id }) => id;
  * The rows form one card. `header` scrolls with them, and `emptyView` replaces them. FlashList 2 is
  * not used: it throws when a row's onLayout fires after a search has shortened `data`.
  */
-export function DeviceList({ inventory, header, emptyView }) {
-  const { devices, hasMore, isLoading, pageError, loadMore, refresh } = inventory;
+export function DeviceList({ inventory, searchText, header, emptyView }) {
+  const { devices, hasMore, isLoading, pageError, loadMore, refreshList } = inventory;
   const styles = useStyles();
   const listRef = useRef(null);
-  const openDevice = useDeviceNavigation(devices);
+  const navigation = useNavigation();
   const { dividerInset } = useRowLayout();
   const lastIndex = devices.length - 1;
   useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
+  const openDevice = useCallback(
+    (deviceId) => {
+      Keyboard.dismiss();
+      navigation.navigate('DeviceDetail', { deviceId });
+    },
+    [navigation],
+  );
 
   const renderItem = useCallback(
     ({ item, index }) => (
@@ -56,7 +67,7 @@ export function DeviceList({ inventory, header, emptyView }) {
       ListFooterComponent={expectsMoreRows ? footer : null}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      refreshControl={<PullToRefresh onRefresh={refresh} />}
+      refreshControl={<PullToRefresh onRefresh={refreshList} />}
       windowSize={WINDOW_SIZE}
       removeClippedSubviews={false}
       keyboardDismissMode="on-drag"

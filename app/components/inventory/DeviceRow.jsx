@@ -10,6 +10,8 @@ import { Icon, ListRow, Text } from '../common';
 import { StatusTag } from '../device/StatusTag';
 
 const IMEI_SUFFIX_LENGTH = 4;
+// The longest `customerRef` that shares a line with the IMEI.
+const MAX_INLINE_REF_LENGTH = 10;
 
 const COMMAND_MARKERS = {
   pending: { icon: 'time', color: 'warning' },
@@ -51,7 +53,9 @@ function listMarkers({ needsConnection, commandType, commandOutcome }, t) {
 const DeviceRowContent = memo(function DeviceRowContent(props) {
   const { id, name, customerRef, imei, status, onPress } = props;
   const { t } = useTranslation();
-  const { hasTile } = useRowLayout();
+  const { hasTile, isStacked } = useRowLayout();
+  const hasLongRef = customerRef.length > MAX_INLINE_REF_LENGTH;
+  const hasTagColumn = !isStacked && (hasTile || hasLongRef);
   const tag = <StatusTag status={status} />;
 
   // Without an aria-label, a screen reader reads all of the row's text.
@@ -60,10 +64,12 @@ const DeviceRowContent = memo(function DeviceRowContent(props) {
       aria-label={undefined}
       title={name}
       numberOfLines={2}
-      {...(hasTile ? { icon: 'phone-portrait-outline', trailing: tag } : { tag, trailing: null })}
+      icon={hasTile && 'phone-portrait-outline'}
+      tag={!hasTagColumn && tag}
+      trailing={hasTagColumn && tag}
       onPress={() => onPress(id)}
     >
-      <Identifiers customerRef={customerRef} imei={imei} />
+      <Identifiers customerRef={customerRef} imei={imei} isStacked={isStacked || hasLongRef} />
       {listMarkers(props, t).map(({ icon, color, label }) => (
         <View key={icon} style={styles.marker}>
           <Icon name={icon} size={13} color={color} />
@@ -77,8 +83,7 @@ const DeviceRowContent = memo(function DeviceRowContent(props) {
 });
 
 /** A long `customerRef` loses its middle, and the IMEI's digits always stay whole. */
-function Identifiers({ customerRef, imei }) {
-  const { isStacked } = useRowLayout();
+function Identifiers({ customerRef, imei, isStacked }) {
   return (
     <View style={!isStacked && styles.identifiers}>
       <Text variant="meta" numberOfLines={1} ellipsizeMode="middle" style={styles.shrinking}>

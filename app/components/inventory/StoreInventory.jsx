@@ -11,48 +11,51 @@ import { RowsSkeleton } from '../device/RowsSkeleton';
 import { WaitingDraftsNotice } from '../drafts/WaitingDraftsNotice';
 import { CacheNotice } from './CacheNotice';
 import { DeviceList } from './DeviceList';
-import { InventorySearch } from './InventorySearch';
+import { InventoryHeader } from './InventoryHeader';
 import { NoDevicesView } from './NoDevicesView';
 import { NoMatchView } from './NoMatchView';
 import { StatusChips } from './StatusChips';
 
 const SKELETON_ROW_COUNT = 8;
 
-export function StoreInventory({ header }) {
+export function StoreInventory() {
   const { t } = useTranslation();
   const [status, setStatus] = useState(null);
   const [searchText, setSearchText] = useState('');
   const inventory = useInventory({ status, searchText });
-  const { devices, hasData, hasMore, isLoading, error, refresh } = inventory;
+  const { devices, hasData, hasMore, isLoading, error, refreshList } = inventory;
 
   const resultSummary = hasMore
     ? t('inventory.search.manyResults')
     : t('inventory.search.results', { count: devices.length });
   useAnnouncement(searchText && !isLoading && resultSummary);
 
+  const hasFailed = error !== null && !hasData && !isLoading;
   const isFiltered = status !== null || searchText !== '';
-  if (devices.length === 0 && !isFiltered && (hasData || error)) {
+  if (devices.length === 0 && !isFiltered && (hasData || hasFailed)) {
     return (
-      <Screen header={header} refreshControl={<PullToRefresh onRefresh={refresh} />}>
+      <Screen
+        header={<InventoryHeader />}
+        refreshControl={<PullToRefresh onRefresh={refreshList} />}
+      >
         <CacheNotice inventory={inventory} />
         <WaitingDraftsNotice />
         <View style={styles.centered}>
-          {hasData ? <NoDevicesView /> : <LoadErrorPanel error={error} onRetry={refresh} />}
+          {hasData ? <NoDevicesView /> : <LoadErrorPanel error={error} onRetry={refreshList} />}
         </View>
       </Screen>
     );
   }
 
-  const controls = (
-    <View style={styles.controls}>
-      <CacheNotice inventory={inventory} />
-      <InventorySearch onSearch={setSearchText} />
+  const listHeader = (
+    <View style={styles.listHeader}>
       <StatusChips
         statusCounts={inventory.statusCounts}
         totalCount={inventory.totalCount}
         selectedStatus={status}
         onSelect={setStatus}
       />
+      <CacheNotice inventory={inventory} />
       {!searchText && <WaitingDraftsNotice />}
     </View>
   );
@@ -65,7 +68,7 @@ export function StoreInventory({ header }) {
         </Skeleton>
       );
     }
-    if (error && !hasData) return <LoadErrorPanel error={error} onRetry={refresh} />;
+    if (hasFailed) return <LoadErrorPanel error={error} onRetry={refreshList} />;
     return (
       <NoMatchView
         status={status}
@@ -77,13 +80,18 @@ export function StoreInventory({ header }) {
   }
 
   return (
-    <Screen header={header} scrollable={false}>
-      <DeviceList inventory={inventory} header={controls} emptyView={renderEmptyView()} />
+    <Screen header={<InventoryHeader onSearch={setSearchText} />} scrollable={false}>
+      <DeviceList
+        inventory={inventory}
+        searchText={searchText}
+        header={listHeader}
+        emptyView={renderEmptyView()}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacingScale.md, paddingBottom: spacingScale.md },
+  listHeader: { gap: spacingScale.md, paddingBottom: spacingScale.md },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,6 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { getCommandOutcome } from '@tenlo/domain/commands';
-import { MANAGED_STATUSES } from '@tenlo/domain/devices';
+import { DEVICE_STATUSES, MANAGED_STATUSES } from '@tenlo/domain/devices';
 import { selectSession, signedOut } from './session';
 
 /** Keeps the stored value under 1 MB. Android cannot read back a value of about 2 MB. */
@@ -41,12 +42,34 @@ function summarizeDevice(device) {
   };
 }
 
+// ISO 8601 timestamps in UTC sort as strings.
+function compareNewestFirst(first, second) {
+  if (first.enrolledAt === second.enrolledAt) return 0;
+  return first.enrolledAt > second.enrolledAt ? -1 : 1;
+}
+
+/** Returns `cachedDevices` itself if nothing changed, so that a poll causes no write to storage. */
 function mergeDevices(cachedDevices, receivedDevices) {
   const devices = [...cachedDevices, ...receivedDevices.map(summarizeDevice)];
   const devicesById = new Map(devices.map((device) => [device.id, device]));
-  return [...devicesById.values()]
-    .sort((first, second) => Date.parse(second.enrolledAt) - Date.parse(first.enrolledAt))
-    .slice(0, MAX_CACHED_DEVICES);
+  const sortedDevices = [...devicesById.values()].sort(compareNewestFirst);
+  return replaceEqualDeep(cachedDevices, sortedDevices.slice(0, MAX_CACHED_DEVICES));
+}
+
+/** The number of devices in the store, cached or not. */
+export function getTotalCount({ statusCounts }) {
+  return Object.values(statusCounts).reduce((total, count) => total + count, 0);
+}
+
+/** For a response without counts. Only a cache that holds the whole store can count it again. */
+function replaceDevices(state, devices) {
+  if (devices === original(state.devices)) return;
+  if (state.devices.length === getTotalCount(state)) {
+    for (const status of DEVICE_STATUSES) {
+      state.statusCounts[status] = devices.filter((device) => device.status === status).length;
+    }
+  }
+  state.devices = devices;
 }
 
 function createCache({ userId, storeId, devices, statusCounts, receivedAt }) {
@@ -76,18 +99,23 @@ export const inventoryCacheSlice = createSlice({
     inventoryPageReceived(state, { payload: page }) {
       if (!isOwnedBy(state, page)) return createCache(page);
       state.devices = mergeDevices(original(state.devices), page.devices);
-      state.statusCounts = page.statusCounts;
+      Object.assign(state.statusCounts, page.statusCounts);
       return state;
     },
     deviceReceived(state, { payload: device }) {
       if (device.storeId !== state.storeId) return;
-      state.devices = mergeDevices(original(state.devices), [device]);
+      replaceDevices(state, mergeDevices(original(state.devices), [device]));
+    },
+    deviceRemoved(state, { payload: deviceId }) {
+      if (!state.storeId) return;
+      const otherDevices = original(state.devices).filter(({ id }) => id !== deviceId);
+      replaceDevices(state, otherDevices);
     },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
-export const { deviceReceived, inventoryPageReceived, inventorySynchronized } =
+export const { deviceReceived, deviceRemoved, inventoryPageReceived, inventorySynchronized } =
   inventoryCacheSlice.actions;
 
 /** Null unless the cache belongs to the signed-in user and the current store. */
