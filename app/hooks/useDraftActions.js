@@ -3,6 +3,7 @@ import { INELIGIBILITY_REASONS } from '@tenlo/domain/devices';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { discardDraft, openDraft, queueDraft } from '../redux/draftThunks';
+import { stageRequired } from '../redux/slices/session';
 import { showToast } from '../utils/showToast';
 import { useSession } from './useSession';
 
@@ -17,7 +18,7 @@ export function useDraftActions() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { permissions, store } = useSession();
+  const { accessStage, permissions, store } = useSession();
 
   async function saveChange(thunk) {
     try {
@@ -42,5 +43,7 @@ export function useDraftActions() {
     },
     resubmitDraft: (draft) => saveChange(queueDraft(draft.id)),
     discardDraft: (draft) => saveChange(discardDraft(draft.id)),
+    /** Presents the expired check that the user skipped to work offline. */
+    resumeVerification: () => dispatch(stageRequired(accessStage)),
   };
 }

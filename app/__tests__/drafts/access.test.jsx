@@ -4,7 +4,7 @@ import {
   signIn,
   signInAs,
 } from '@tenlo/dev/testing/accountFactories.js';
-import { LIFETIMES_MS } from '@tenlo/domain/durations';
+import { DAY_MS, LIFETIMES_MS } from '@tenlo/domain/durations';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   createPhoneWithDraft,
@@ -19,18 +19,8 @@ import {
   takePhotos,
 } from '../support/enrollmentSteps';
 import { expectText, fillField, pressButton, pressControl } from '../support/interactions';
+import { shiftPhoneClock } from '../support/phoneClock';
 import { createSignedInPhone, renderApp, restartApp, storeSignIn } from '../support/renderApp';
-
-function expireStoredChecks({ services: { keyValueStorage } }) {
-  const session = JSON.parse(keyValueStorage.items.get('tenlo:session'));
-  const access = JSON.parse(session.access);
-  access.faceCheckExpiresAt = new Date(0).toISOString();
-  access.storeSession.expiresAt = access.faceCheckExpiresAt;
-  keyValueStorage.items.set(
-    'tenlo:session',
-    JSON.stringify({ ...session, access: JSON.stringify(access) }),
-  );
-}
 
 test('submits after an expired face check and store validation pass again', async () => {
   const phone = await createPhoneWithDraft();
@@ -73,7 +63,7 @@ test('leaves the drafts screen for sign-in when the token expires', async () => 
 
 test('saves a draft offline with both checks expired', async () => {
   const phone = await createSignedInPhone();
-  expireStoredChecks(phone);
+  shiftPhoneClock(DAY_MS);
   phone.services.network.setOnline(false);
   await openEnrollTab(phone);
   await openCamera();
@@ -85,6 +75,20 @@ test('saves a draft offline with both checks expired', async () => {
 
   await expectText('Saved on your phone');
   await expectText('It will be sent once you validate your presence at Plaza Centro.');
+});
+
+test('returns from a draft to the check that the user skipped', async () => {
+  const phone = await createPhoneWithDraft();
+  phone.proxy.dropRequests(/./);
+  shiftPhoneClock(DAY_MS);
+  await renderApp(phone);
+  await pressButton('Start');
+  await pressButton('Continue offline');
+  await pressButton('1 enrollment waiting to send');
+
+  await pressButton('Validate');
+
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
 test('holds the draft of another store until that store is validated', async () => {

@@ -15,7 +15,7 @@ export function DraftActions({ draft, state, isInFlight, onDiscard }) {
   const { isReady, store } = useSession();
   const isOnline = useIsOnline();
   const submitDrafts = useSubmitDrafts();
-  const { canEdit, editDraft, resubmitDraft } = useDraftActions();
+  const { canEdit, editDraft, resubmitDraft, resumeVerification } = useDraftActions();
 
   const editLabels = {
     unfinished: t('drafts.actions.resume'),
@@ -48,6 +48,9 @@ export function DraftActions({ draft, state, isInFlight, onDiscard }) {
           onPress={submitDrafts}
           style={styles.alignedRight}
         />
+      )}
+      {isOnline && !isReady && state === 'needs_validation' && (
+        <TextButton label={t('drafts.actions.validate')} onPress={resumeVerification} />
       )}
       {isOnline && isReady && draft.storeId !== store.id && (
         <TextButton

@@ -1,26 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
-import { formatImei } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useEligibility } from '../../hooks/useEligibility';
-import { getDeviceName } from '../../utils/getDeviceName';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getEmptyPhotoKinds } from '../../utils/getEmptyPhotoKinds';
-import { DetailRow, ListRow, Panel } from '../common';
+import { hasPhotos } from '../../utils/hasPhotos';
+import { Notice } from '../common';
 import { HandoverWarning } from '../drafts/HandoverWarning';
 import { ButtonRow } from './ButtonRow';
-import { EligibilityResult } from './EligibilityResult';
-import { PhotosNotice } from './PhotosNotice';
+import { EligibilityPanel } from './EligibilityPanel';
 import { WizardStep } from './WizardStep';
 
 export function EligibilityStep({ draft, wizard, onDiscard }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { status: cameraStatus } = useCameraPermission();
-  const { result, reason, cachedDevice, retryCheck } = useEligibility(draft);
+  const eligibility = useEligibility(draft);
   const isGuarded = useDoubleTapGuard();
+  const isCompact = useIsShortWindow();
+
+  const { result } = eligibility;
   const [emptyKind] = getEmptyPhotoKinds(draft.photos);
   const isRefused = result === 'ineligible' || result === 'duplicate_draft';
+  const canContinue = result === 'eligible' || result === 'deferred';
 
   function continueToPhotos() {
     wizard.goToStep('photos');
@@ -36,7 +37,7 @@ export function EligibilityStep({ draft, wizard, onDiscard }) {
   const continueButton = {
     icon: emptyKind && 'camera-outline',
     label: emptyKind ? t('enroll.eligibility.takePhotos') : t('common.continue'),
-    disabled: isGuarded || result === 'checking',
+    disabled: isGuarded || !canContinue,
     onPress: continueToPhotos,
   };
   const footer = (
@@ -46,37 +47,19 @@ export function EligibilityStep({ draft, wizard, onDiscard }) {
     />
   );
 
+  const renderPhotosNotice = (variant) => (
+    <Notice
+      title={t(`enroll.eligibility.photos.${variant}.title`)}
+      message={t(`enroll.eligibility.photos.${variant}.message`)}
+    />
+  );
+
   return (
     <WizardStep step="eligibility" onDiscard={onDiscard} footer={footer}>
       {result === 'deferred' && <HandoverWarning />}
-      <Panel dividers="text">
-        <EligibilityResult result={result} reason={reason} onRetry={retryCheck} />
-        {result === 'eligible' && (
-          <DetailRow label={t('enroll.fields.brand')} value={draft.brand} />
-        )}
-        {result === 'eligible' && (
-          <DetailRow label={t('enroll.fields.model')} value={draft.model} />
-        )}
-        <DetailRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
-        {result === 'ineligible' && cachedDevice && (
-          <ListRow
-            icon="phone-portrait-outline"
-            tone="brand"
-            title={getDeviceName(cachedDevice)}
-            subtitle={cachedDevice.customerRef}
-            onPress={() => navigation.navigate('DeviceDetail', { deviceId: cachedDevice.id })}
-          />
-        )}
-        {result === 'duplicate_draft' && (
-          <ListRow
-            icon="cloud-upload-outline"
-            tone="brand"
-            title={t('drafts.open')}
-            onPress={() => navigation.navigate('Drafts')}
-          />
-        )}
-      </Panel>
-      {!isRefused && result !== 'checking' && <PhotosNotice draft={draft} />}
+      {canContinue && hasPhotos(draft) && renderPhotosNotice('kept')}
+      <EligibilityPanel draft={draft} eligibility={eligibility} />
+      {canContinue && !hasPhotos(draft) && !isCompact && renderPhotosNotice('next')}
     </WizardStep>
   );
 }

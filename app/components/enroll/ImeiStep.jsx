@@ -1,6 +1,7 @@
 import { IMEI_LENGTH } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
 import { useImeiField } from '../../hooks/useImeiField';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Button, Text, TextField } from '../common';
 import { WaitingDraftsNotice } from '../drafts/WaitingDraftsNotice';
 import { ImeiScanner } from './ImeiScanner';
@@ -8,6 +9,7 @@ import { WizardStep } from './WizardStep';
 
 export function ImeiStep({ draft, wizard, onDiscard }) {
   const { t } = useTranslation();
+  const isCompact = useIsShortWindow();
   const { text, imei, error, digitCount, changeText, finishEditing } = useImeiField(draft?.imei);
 
   function submitImei() {
@@ -54,7 +56,7 @@ export function ImeiStep({ draft, wizard, onDiscard }) {
         deniedMessage={t('enroll.imei.cameraDenied')}
         renderAlternative={renderField}
       />
-      {!draft && <WaitingDraftsNotice />}
+      {!draft && !isCompact && <WaitingDraftsNotice />}
     </WizardStep>
   );
 }

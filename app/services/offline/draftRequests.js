@@ -2,8 +2,8 @@ import { getMissingPhotoKinds } from '@tenlo/domain/devices';
 import { ApiError } from '@tenlo/domain/errors';
 import { isAlreadyConfirmed } from './retryPolicy';
 
-// Every request here is safe to repeat, and the server's answer says what is left to do. An attempt
-// therefore starts from the top, whatever interrupted the previous one.
+// Every request here is idempotent, and the server's response lists the photos it has. An
+// attempt therefore starts with the first request, whatever interrupted the previous attempt.
 
 /** The body of POST /devices. */
 export function getDeviceFields({ id, storeId, imei, customerRef }) {
