@@ -1,7 +1,13 @@
 import { DEMO_MODELS } from '@tenlo/dev/demo/demoCompanies.js';
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { test } from '../support/backOffice/screenshotTest.js';
-import { chooseMenuItem, clickButton, fillFields, importCsv } from '../support/backOffice/steps.js';
+import {
+  chooseCsvFile,
+  chooseMenuItem,
+  clickButton,
+  fillFields,
+  importCsv,
+} from '../support/backOffice/steps.js';
 import { DEMO_DEVICES, LONG_CUSTOMER_REF, applyLongNames } from '../support/demoInventory.js';
 
 test('stores', async ({ page, server, dialog, openPage, captureState }) => {
@@ -9,7 +15,7 @@ test('stores', async ({ page, server, dialog, openPage, captureState }) => {
   await openPage('/stores');
   await captureState('01-stores', 'Galerías Norte');
   await clickButton(page, 'Edit Galerías Norte');
-  await captureState('02-edit-store', 'Latitude 19.4847');
+  await captureState('02-edit-store', '19.4847° north');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Add store');
   await fillFields(page, {
@@ -47,13 +53,21 @@ test('supported models', async ({ page, administrator, openPage, captureState })
   await clickButton(page, 'Discard');
   await clickButton(page, 'Import CSV');
   await captureState('10-import', 'Download the template');
+  await chooseCsvFile(page, [
+    'TAC,Brand,Model',
+    '86123407,OPPO,A60',
+    '86964407,REDMI,13C',
+    '86979806,OPPO,A58 4G',
+  ]);
+  await clickButton(page, 'Import');
+  await captureState('11-import-with-conflicts', 'stays with Oppo A58');
 });
 
 test('blocklist', async ({ page, openPage, captureState }) => {
   await openPage('/blocklist');
-  await captureState('11-blocklist', 'Reportado como robado');
+  await captureState('12-blocklist', 'Reportado como robado');
   await page.getByRole('button', { name: 'Remove' }).first().click();
-  await captureState('12-remove-imei', 'Remove from the blocklist?');
+  await captureState('13-remove-imei', 'Remove from the blocklist?');
   await clickButton(page, 'Cancel');
   await importCsv(page, [
     'IMEI;Nota',
@@ -62,12 +76,12 @@ test('blocklist', async ({ page, openPage, captureState }) => {
     '4901542032;Robo',
     ';Robo',
   ]);
-  await captureState('13-import-errors', 'Nothing was imported');
+  await captureState('14-import-errors', 'Nothing was imported');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'Add IMEI');
   await fillFields(page, { IMEI: '490154203237519' });
   await clickButton(page, 'Add');
-  await captureState('14-add-imei', 'One of the digits is wrong');
+  await captureState('15-add-imei', 'One of the digits is wrong');
 });
 
 test('audit log', async ({ page, administrator, openPage, captureState }) => {
@@ -79,14 +93,14 @@ test('audit log', async ({ page, administrator, openPage, captureState }) => {
   );
 
   await openPage('/audit-log');
-  await captureState('15-audit-log', 'Contract corrected');
+  await captureState('16-audit-log', 'Contract corrected');
   await clickButton(page, 'All people');
-  await captureState('16-person-filter', 'camila.torres@norte.test');
+  await captureState('17-person-filter', 'camila.torres@norte.test');
   await page.keyboard.press('Escape');
   await clickButton(page, 'Any date');
   await page.getByLabel('From').fill('2026-01-15');
-  await captureState('17-date-filter', 'From Jan 15');
+  await captureState('18-date-filter', 'From 1/15/26');
   await page.keyboard.press('Escape');
   await page.getByRole('searchbox').fill('3591569');
-  await captureState('18-incomplete-imei', 'Enter the whole IMEI');
+  await captureState('19-incomplete-imei', 'Enter the whole IMEI');
 });

@@ -18,6 +18,7 @@ const test = screenshotTest.extend({
 test('device list', async ({ page, server, openPage, captureState }) => {
   await openPage('/devices');
   await captureState('01-list', DEMO_DEVICES.active.customerRef);
+  await page.getByRole('combobox', { name: 'Condition' }).selectOption('Command pending');
   await clickButton(page, 'Export CSV');
   await captureState('02-export-menu', 'Separated by commas');
 

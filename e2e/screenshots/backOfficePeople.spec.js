@@ -1,3 +1,4 @@
+import { signIn } from '@tenlo/dev/testing/accountFactories.js';
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { test } from '../support/backOffice/screenshotTest.js';
 import {
@@ -44,38 +45,47 @@ test('employees', async ({ page, server, openPage, captureState }) => {
   await clickButton(page, 'Approve face enrollment');
   await clickButton(page, 'Dismiss notification');
   await captureState('07-face-approved', 'They can enroll their face');
+  await signIn(server, { email: 'valeria.mendoza@norte.test' });
+  await signIn(server, { email: 'valeria.mendoza@norte.test' });
+  await captureState('08-face-two-phones-waiting', '2 phones are waiting');
+  await clickButton(page, 'Reject request');
+  await captureState('09-face-rejection', 'Reject this request?');
 
   await openEmployee('Ricardo Ibáñez');
+  await captureState('10-disabled', 'This account is disabled');
+  await clickButton(page, 'Request deletion');
+  await captureState('11-request-deletion', 'Close this account for good?');
+  await clickButton(page, 'Cancel');
   await clickButton(page, 'Enable account');
-  await captureState('08-enable-account', 'Enable this account?');
+  await captureState('12-enable-account', 'Enable this account?');
   await openEmployee('Jorge Peña');
-  await captureState('09-deletion-requested', 'This account is closed');
+  await captureState('13-deletion-requested', 'This account is closed');
   await openEmployee('Elena Vargas');
   await clickButton(page, 'Disable account');
   await clickButton(page.getByRole('dialog'), 'Disable account');
-  await captureState('10-last-administrator', 'The company needs an administrator');
+  await captureState('14-last-administrator', 'The company needs an administrator');
 });
 
 test('back office access', async ({ page, server, captureState }) => {
   await signInWithNewPasskey(page, server);
   await chooseMenuItem(page, /Ana Ruiz/, 'My account');
-  await captureState('11-administrator', 'Passkey created');
+  await captureState('15-administrator', 'Passkey created');
   await clickButton(page, 'Remove passkey');
-  await captureState('12-remove-passkey', 'Remove this passkey?');
+  await captureState('16-remove-passkey', 'Remove this passkey?');
   await clickButton(page, 'Cancel');
   await clickButton(page, 'New setup link');
-  await captureState('13-setup-link', 'Create link');
+  await captureState('17-setup-link', 'Create link');
   await clickButton(page, 'Create link');
-  await captureState('14-setup-link-ready', 'The link is ready');
+  await captureState('18-setup-link-ready', 'The link is ready');
 });
 
 test('invitations', async ({ page, server, administrator, openPage, captureState }) => {
   await applyLongNames(server, DEMO_DEVICES.active);
   await openPage('/invitations');
   await clickButton(page, 'Actions for paula.rios@norte.test');
-  await captureState('15-invitations', 'Resend with a new code');
+  await captureState('19-invitations', 'Resend with a new code');
   await page.getByRole('menuitem', { name: 'Revoke invitation' }).click();
-  await captureState('16-revoke-invitation', 'Revoke this invitation?');
+  await captureState('20-revoke-invitation', 'Revoke this invitation?');
   await clickButton(page, 'Cancel');
 
   for (const name of EXTRA_STORE_NAMES) {
@@ -90,24 +100,24 @@ test('invitations', async ({ page, server, administrator, openPage, captureState
     );
   }
   await clickButton(page, 'Invite employee');
-  await captureState('17-invite-many-stores', 'Select all');
+  await captureState('21-invite-many-stores', 'Select all');
   await fillFields(page, { Email: 'sofia.castillo' });
   await clickButton(page, 'Send invitation');
-  await captureState('18-invite-errors', 'Choose at least one store.');
+  await captureState('22-invite-errors', 'Choose at least one store.');
 });
 
 test('roles', async ({ page, openPage, captureState }) => {
   await openPage('/roles');
-  await captureState('19-roles', 'Enroll phones');
+  await captureState('23-roles', 'Enroll phones');
   await page.getByRole('switch', { name: 'Sales associate: Unlock phones' }).click();
-  await captureState('20-roles-unsaved', 'You have unsaved changes.');
+  await captureState('24-roles-unsaved', 'You have unsaved changes.');
 });
 
 test('deletion requests', async ({ page, dialog, openPage, captureState }) => {
   await openPage('/deletion-requests');
-  await captureState('21-deletion-requests', 'Jorge Peña');
+  await captureState('25-deletion-requests', 'Jorge Peña');
   await clickButton(page, 'Erase data');
-  await captureState('22-erase-dialog', 'erased for good');
+  await captureState('26-erase-dialog', 'erased for good');
   await clickButton(dialog, 'Erase data');
-  await captureState('23-deletion-completed', 'Personal data erased');
+  await captureState('27-deletion-completed', 'Personal data erased');
 });

@@ -1,5 +1,10 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { SECOND_MS } from '@tenlo/domain/durations';
 import { sendRequest } from './sendRequest';
+
+/** Polling stops while the tab is hidden. */
+export const POLL_INTERVAL_MS = 3 * SECOND_MS;
+export const PANEL_PAGE_SIZE = 5;
 
 export function useResource(path, { query, ...options } = {}) {
   return useQuery({

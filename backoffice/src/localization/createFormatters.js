@@ -25,14 +25,16 @@ export function createFormatters(languageTag) {
     formatDateTime: createDateFormatter({ dateStyle: 'medium', timeStyle: 'short' }),
     // `Date` reads YYYY-MM-DD as midnight UTC, which is the previous day in the Americas.
     formatCalendarDay: createDateFormatter({ day: 'numeric', month: 'short', timeZone: 'UTC' }),
+    formatCalendarDate: createDateFormatter({ dateStyle: 'short', timeZone: 'UTC' }),
 
     formatRelativeTime(timestamp, now = new Date()) {
       const ageMs = now - new Date(timestamp);
       if (ageMs < MINUTE_MS) return nowText;
       if (ageMs < HOUR_MS) return relativeTime.format(-Math.floor(ageMs / MINUTE_MS), 'minute');
       if (ageMs < DAY_MS) return relativeTime.format(-Math.floor(ageMs / HOUR_MS), 'hour');
-      if (ageMs < MAX_RELATIVE_AGE_MS)
+      if (ageMs < MAX_RELATIVE_AGE_MS) {
         return relativeTime.format(-Math.floor(ageMs / DAY_MS), 'day');
+      }
       return formatDate(timestamp);
     },
   };

@@ -10,11 +10,16 @@ import { useSession, useSignOut } from '../features/session/useSession';
 import { PreferenceMenuItems } from '../preferences/PreferenceMenuItems';
 import styles from './Sidebar.module.css';
 
-export function AccountMenu() {
+export function AccountMenu({ onNavigate }) {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { user } = useSession();
   const signOut = useSignOut();
+
+  function openAccountPage() {
+    navigate(`/employees/${user.id}`);
+    onNavigate?.();
+  }
 
   const trigger = (
     <button type="button" className={styles.account}>
@@ -33,7 +38,7 @@ export function AccountMenu() {
       <MenuItem
         icon={personCircleOutline}
         label={t('shell.myAccount')}
-        onSelect={() => navigate(`/employees/${user.id}`)}
+        onSelect={openAccountPage}
       />
       <MenuItem
         icon={logOutOutline}

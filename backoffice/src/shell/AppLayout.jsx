@@ -4,9 +4,11 @@ import styles from './AppLayout.module.css';
 import { NavigationDrawer } from './NavigationDrawer';
 import { Brand, Sidebar } from './Sidebar';
 import { StaleDataNotice } from './StaleDataNotice';
+import { useNavigationFocus } from './useNavigationFocus';
 
 export function AppLayout() {
   const { t } = useTranslation();
+  const contentRef = useNavigationFocus();
 
   return (
     <div className={styles.layout}>
@@ -20,7 +22,7 @@ export function AppLayout() {
         <NavigationDrawer />
         <Brand />
       </header>
-      <main id="content" className={styles.content} tabIndex={-1}>
+      <main ref={contentRef} id="content" className={styles.content} tabIndex={-1}>
         <StaleDataNotice />
         <Outlet />
       </main>

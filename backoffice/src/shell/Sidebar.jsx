@@ -46,7 +46,7 @@ export function Sidebar({ onNavigate }) {
           </NavLink>
         ))}
       </nav>
-      <AccountMenu />
+      <AccountMenu onNavigate={onNavigate} />
     </div>
   );
 }

@@ -18,7 +18,7 @@ export function readTranslations(locale) {
 /** The keys of `locale` as the source writes them, without plural suffixes. */
 export function readTranslationKeys(locale) {
   const keys = Object.keys(readTranslations(locale)).map((key) =>
-    key.replace(/_(one|many|other)$/, ''),
+    key.replace(/_(zero|one|many|other)$/, ''),
   );
   return [...new Set(keys)].sort();
 }

@@ -38,14 +38,18 @@ export function getToast(page) {
   return page.getByRole('region', { name: 'Notification' }).getByRole('listitem');
 }
 
-export async function importCsv(page, lines) {
-  await clickButton(page, 'Import CSV');
+export function chooseCsvFile(page, lines) {
   const file = {
     name: 'import.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(lines.join('\r\n')),
   };
-  await page.getByLabel('Choose a file').setInputFiles(file);
+  return page.getByLabel(/Choose (a|another) file/).setInputFiles(file);
+}
+
+export async function importCsv(page, lines) {
+  await clickButton(page, 'Import CSV');
+  await chooseCsvFile(page, lines);
   await clickButton(page, 'Import');
 }
 

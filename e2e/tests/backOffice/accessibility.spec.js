@@ -3,7 +3,13 @@ import { createSetupLink, openBackOffice } from '@tenlo/dev/testing/backOfficeFa
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { findSeriousViolations } from '../../support/accessibility.js';
 import { expect, test as backOfficeTest } from '../../support/backOffice/backOfficeTest.js';
-import { clickButton, getRow, waitForContent } from '../../support/backOffice/steps.js';
+import {
+  chooseMenuItem,
+  clickButton,
+  getRow,
+  submitDialog,
+  waitForContent,
+} from '../../support/backOffice/steps.js';
 import { DEMO_DEVICES, applyLongNames } from '../../support/demoInventory.js';
 
 const LIST_PATHS = [
@@ -100,6 +106,29 @@ test('an invitation can be sent with the keyboard alone', async ({ page, openPag
   await expect(getRow(page, 'sofia@example.com')).toContainText('Store supervisor');
 });
 
+test('Tab continues in the page that a navigation link opens', async ({ page, openPage }) => {
+  await openPage('/');
+  await page.getByRole('link', { name: 'Stores', exact: true }).press('Enter');
+  await expect(getRow(page, 'Plaza Centro')).toBeVisible();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('button', { name: 'Add store' })).toBeFocused();
+});
+
+test('the page takes the focus when a dialog removes the row that opened it', async ({
+  page,
+  dialog,
+  openPage,
+}) => {
+  await openPage('/blocklist');
+  await clickButton(page, /^Remove \d/);
+
+  await submitDialog(dialog, 'Remove');
+
+  await expect(page.getByRole('main')).toBeFocused();
+});
+
 test.describe('on a tablet in Spanish', () => {
   test.use({ viewport: { width: 768, height: 1024 }, hasTouch: true, locale: 'es-MX' });
 
@@ -115,5 +144,19 @@ test.describe('on a tablet in Spanish', () => {
 
     await expect(dialog).toBeHidden();
     await expect(page.getByRole('heading', { level: 1 })).toHaveText('Tiendas');
+  });
+
+  test("the menu opens the administrator's own account and closes", async ({
+    page,
+    dialog,
+    openPage,
+  }) => {
+    await openPage('/');
+    await page.getByRole('button', { name: 'Menú' }).tap();
+
+    await chooseMenuItem(page, /Ana Ruiz/, 'Mi cuenta');
+
+    await expect(dialog).toBeHidden();
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Ana Ruiz');
   });
 });

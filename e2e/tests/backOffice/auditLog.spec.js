@@ -38,6 +38,14 @@ test('a date range without events offers to clear the filters', async ({ page })
   await expect(page).toHaveURL(/audit-log$/);
 });
 
+test('the date filter shows the year of its day', async ({ page }) => {
+  await clickButton(page, 'Any date');
+
+  await page.getByLabel('From', { exact: true }).fill('2020-01-31');
+
+  await expect(page.getByRole('button', { name: 'From 1/31/20' })).toBeVisible();
+});
+
 test('an export has the filtered events only', async ({ page }) => {
   const csv = await readDownload(page, () =>
     chooseMenuItem(page, 'Export CSV', 'Separated by semicolons'),

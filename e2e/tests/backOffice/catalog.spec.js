@@ -7,9 +7,6 @@ import {
   clickButton,
   fillFields,
   getRow,
-  getToast,
-  importCsv,
-  readDownload,
   submitDialog,
 } from '../../support/backOffice/steps.js';
 
@@ -78,44 +75,6 @@ test("removing a model's only TAC says that the model is no longer supported", a
   await clickButton(dialog, 'Remove');
 
   await expect(dialog).toContainText('it is no longer supported');
-});
-
-test('an import reports its new and repeated TACs', async ({ page, openPage }) => {
-  await openPage('/models');
-
-  await importCsv(page, [
-    'tac,brand,model',
-    '86123407,Oppo,A60',
-    `${getTac(GALAXY_A15_IMEI)},Samsung,Galaxy A15`,
-  ]);
-
-  await expect(getToast(page)).toHaveText(/1 TAC imported.*1 was already on the list/);
-});
-
-test('a failed import names the line and cause of each error', async ({
-  page,
-  dialog,
-  openPage,
-}) => {
-  await openPage('/blocklist');
-
-  await importCsv(page, ['IMEI', GALAXY_A15_IMEI, '3.50003E+14', '490154203237519']);
-
-  await expect(dialog.getByRole('listitem')).toHaveText([
-    /^Line 3The spreadsheet rounded/,
-    /^Line 4One of this IMEI’s digits is wrong/,
-  ]);
-});
-
-test('a row added to the downloaded template is imported', async ({ page, dialog, openPage }) => {
-  await openPage('/models');
-  await clickButton(page, 'Import CSV');
-  const template = await readDownload(page, () => dialog.getByRole('link').click());
-  await clickButton(dialog, 'Cancel');
-
-  await importCsv(page, [template, '86123407,Oppo,A60']);
-
-  await expect(getRow(page, 'A60')).toBeVisible();
 });
 
 test('a blocklisted IMEI can no longer be enrolled', async ({

@@ -1,6 +1,11 @@
 import { issueCommand, readCommands } from '@tenlo/dev/testing/deviceFactories.js';
 import { expect, test } from '../../support/backOffice/deviceTest.js';
-import { clickButton, fillFields, submitDialog } from '../../support/backOffice/steps.js';
+import {
+  chooseMenuItem,
+  clickButton,
+  fillFields,
+  submitDialog,
+} from '../../support/backOffice/steps.js';
 
 test('a release reaches the phone', async ({ page, dialog, openDevice, connectPhone }) => {
   const phone = await connectPhone();
@@ -42,7 +47,7 @@ test('a lock is pending until the phone is back online', async ({
   await openDevice();
   await clickButton(page, 'Lock');
   await submitDialog(dialog, 'Lock phone');
-  await expect(page.getByText('Lock is on its way')).toBeVisible();
+  await expect(page.getByText('The lock is on its way')).toBeVisible();
 
   phone.setOnline(true);
 
@@ -118,6 +123,24 @@ test('a new activation code connects the phone', async ({
   await connectPhone(await dialog.getByRole('code').textContent());
 
   await expect(dialog.getByRole('heading')).toHaveText('Phone connected');
+});
+
+test("a connected phone's new code is shown although the device fails to reload", async ({
+  page,
+  dialog,
+  device,
+  openDevice,
+  connectPhone,
+}) => {
+  await connectPhone();
+  await openDevice();
+  await expect(page.getByRole('region', { name: 'Details' }).getByRole('time')).toBeVisible();
+  await chooseMenuItem(page, 'More actions', 'New activation code');
+  await page.route(`**/admin/api/devices/${device.id}`, (route) => route.abort());
+
+  await clickButton(dialog, 'Create code');
+
+  await expect(dialog.getByRole('code')).toBeVisible();
 });
 
 test('an administrator who is denied the release permission is not offered it', async ({

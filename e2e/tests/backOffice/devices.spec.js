@@ -40,6 +40,19 @@ test("the overview's search finds a device by its grouped IMEI", async ({
   await expect(getBodyRows(page)).toHaveText([new RegExp(device.customerRef)]);
 });
 
+test("the list names a device's pending command", async ({
+  page,
+  openPage,
+  supervisor,
+  device,
+}) => {
+  await issueCommand(supervisor, device, 'lock');
+
+  await openPage('/devices');
+
+  await expect(getBodyRows(page)).toHaveText([/The lock is on its way/]);
+});
+
 test('an export has the filtered devices only', async ({ page, openPage, supervisor, device }) => {
   await enrollDevice(supervisor, { customerRef: 'CR-OTHER' });
   await openPage('/devices?q=other');
@@ -100,6 +113,20 @@ test('a device moves to another store', async ({ page, dialog, openDevice }) => 
   await expect(page.getByRole('region', { name: 'Details' })).toContainText('Galerías Norte');
 });
 
+test('a device cannot be moved while its store is the only one', async ({
+  page,
+  device,
+  openDevice,
+}) => {
+  const stores = [{ id: device.storeId, name: device.storeName }];
+  await page.route('**/stores/names', (route) => route.fulfill({ json: { stores } }));
+
+  await Promise.all([page.waitForResponse('**/stores/names'), openDevice()]);
+
+  const detailsPanel = page.getByRole('region', { name: 'Details' });
+  await expect(detailsPanel.getByRole('button')).toHaveAccessibleName('Correct the contract');
+});
+
 test('a release without delivery records its reason', async ({ page, dialog, openDevice }) => {
   await openDevice();
   await chooseMenuItem(page, 'More actions', 'Release without delivery');
@@ -112,8 +139,9 @@ test('a release without delivery records its reason', async ({ page, dialog, ope
 });
 
 test('older commands load on request', async ({ page, administrator, device, openDevice }) => {
-  for (let index = 1; index <= 6; index += 1)
+  for (let index = 1; index <= 6; index += 1) {
     await issueCommand(administrator, device, 'message', `Reminder ${index}`);
+  }
   await openDevice();
   const commandsPanel = page.getByRole('region', { name: 'Commands' });
 

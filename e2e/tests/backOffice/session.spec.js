@@ -10,6 +10,7 @@ import {
   signInWithNewPasskey,
   signOut,
   submitDialog,
+  waitForContent,
 } from '../../support/backOffice/steps.js';
 
 test('a link opens its page after sign-in', async ({ page, server }) => {
@@ -46,6 +47,21 @@ test('a form survives signing in again after the session expires', async ({
   await submitDialog(dialog, 'Save changes');
 
   await expect(getRow(page, 'Plaza Mayor')).toBeVisible();
+});
+
+test('an export after the session expires asks to sign in again', async ({
+  page,
+  server,
+  dialog,
+  openPage,
+}) => {
+  await openPage('/audit-log');
+  await waitForContent(page);
+  await advanceClock(server, DAY_MS);
+
+  await chooseMenuItem(page, 'Export CSV', 'Separated by commas');
+
+  await expect(dialog.getByRole('heading')).toHaveText('Your session ended');
 });
 
 test('the chosen language and theme survive a reload', async ({ page, server }) => {

@@ -19,6 +19,14 @@ test('coordinates pasted as degrees, minutes and seconds are saved as decimals',
   await expect(getRow(page, 'Plaza Sur')).toContainText('19.5, -99.25');
 });
 
+test('a longitude that lost its minus sign reads as east', async ({ dialog }) => {
+  await fillFields(dialog, { Coordinates: '19.4326, 99.1332' });
+
+  await expect(dialog.getByLabel('Coordinates')).toHaveAccessibleDescription(
+    '19.4326° north, 99.1332° east',
+  );
+});
+
 test('an invalid field takes the focus and describes its error', async ({ dialog }) => {
   const radiusField = dialog.getByLabel('Radius in meters');
   await radiusField.fill('20');

@@ -60,16 +60,8 @@ export function ActionMenu({ actions, ...triggerProps }) {
 export function MenuItem({ label, icon, tone, onSelect }) {
   return (
     <DropdownMenu.Item className={styles.item} data-tone={tone} onSelect={onSelect}>
-      <Icon icon={icon} />
+      {icon && <Icon icon={icon} />}
       {label}
-    </DropdownMenu.Item>
-  );
-}
-
-export function MenuLink(props) {
-  return (
-    <DropdownMenu.Item className={styles.item} asChild>
-      <a {...props} />
     </DropdownMenu.Item>
   );
 }

@@ -45,9 +45,9 @@
     color: var(--text-body);
 
     &[data-state='on'] {
-      border-color: var(--control-border);
-      background: var(--card);
-      color: var(--text-strong);
+      border-color: var(--tone-border, var(--control-border));
+      background: var(--tone-fill, var(--card));
+      color: var(--tone-foreground, var(--text-strong));
     }
   }
 }

@@ -16,6 +16,17 @@
     outline-color: var(--danger-foreground);
   }
 
+  &[data-active='true'] {
+    border-color: var(--brand-foreground);
+    background: var(--brand-fill);
+    color: var(--brand-foreground);
+  }
+
+  option {
+    background: var(--card);
+    color: var(--text-strong);
+  }
+
   &[readonly] {
     background: var(--recessed);
   }

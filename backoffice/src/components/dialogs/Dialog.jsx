@@ -27,7 +27,7 @@ export function Dialog({
         <DialogPrimitive.Overlay className={styles.overlay}>
           <DialogPrimitive.Content
             className={clsx(styles.dialog, isWide && styles.wide)}
-            onCloseAutoFocus={() => openerElement.focus()}
+            onCloseAutoFocus={() => restoreFocus(openerElement)}
             {...contentProps}
           >
             <div className={styles.header}>
@@ -50,4 +50,11 @@ export function Dialog({
 
 export function DialogActions({ children }) {
   return <div className={styles.actions}>{children}</div>;
+}
+
+/** A write can remove or disable the opener. The dialog or page around it then takes the focus. */
+function restoreFocus(openerElement) {
+  const isFocusable = openerElement.isConnected && !openerElement.disabled;
+  const container = [...document.querySelectorAll('main, [role=dialog]')].at(-1);
+  (isFocusable ? openerElement : container).focus({ preventScroll: true });
 }

@@ -74,6 +74,10 @@
   justify-content: flex-end;
   gap: 12px;
   margin-top: 8px;
+
+  > * {
+    min-width: 88px;
+  }
 }
 
 @keyframes enter {

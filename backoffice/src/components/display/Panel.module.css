@@ -31,7 +31,7 @@
 .body {
   display: grid;
   flex: 1;
-  gap: 16px;
+  gap: 12px;
   padding: 16px 20px 20px;
 }
 

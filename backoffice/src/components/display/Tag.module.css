@@ -16,6 +16,17 @@
   }
 }
 
+.tonedText {
+  display: flex;
+  gap: 4px;
+  color: var(--tone-foreground);
+  font: var(--font-meta);
+
+  ion-icon {
+    margin-top: 2px;
+  }
+}
+
 .list {
   display: flex;
   flex-wrap: wrap;

@@ -7,7 +7,7 @@ import styles from './fields.module.css';
 export function FieldMessage({ id, error, errorValues, hint }) {
   const { t } = useTranslation();
 
-  if (!error)
+  if (!error) {
     return (
       hint && (
         <p id={id} className={styles.hint}>
@@ -15,6 +15,7 @@ export function FieldMessage({ id, error, errorValues, hint }) {
         </p>
       )
     );
+  }
   return (
     <p id={id} className={styles.error} role="alert">
       <Icon icon={alertCircle} size="small" />

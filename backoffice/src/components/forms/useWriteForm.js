@@ -26,8 +26,9 @@ export function useWriteForm({
 
   function showFieldError(error) {
     const fieldError = findFieldError(error);
-    if (fieldError)
+    if (fieldError) {
       form.setError(fieldError.field, { message: fieldError.message }, { shouldFocus: true });
+    }
   }
 
   function sendValues(values) {

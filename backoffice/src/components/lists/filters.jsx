@@ -43,6 +43,7 @@ export function SelectFilter({ label, allLabel, options, value, onChange }) {
   return (
     <Select
       aria-label={label}
+      data-active={value !== ''}
       emptyLabel={allLabel}
       options={options}
       value={value}

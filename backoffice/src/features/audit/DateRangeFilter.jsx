@@ -9,9 +9,9 @@ import styles from './filters.module.css';
 /** `from` and `to` are the `{ value, onChange }` of the first and last day, as YYYY-MM-DD. */
 export function DateRangeFilter({ from, to }) {
   const { t } = useTranslation();
-  const { formatCalendarDay } = useFormatters();
+  const { formatCalendarDate } = useFormatters();
   const [firstDay, lastDay] = [from, to].map(({ value }) =>
-    Number.isNaN(Date.parse(value)) ? null : formatCalendarDay(value),
+    Number.isNaN(Date.parse(value)) ? null : formatCalendarDate(value),
   );
 
   function describeRange() {
@@ -26,7 +26,12 @@ export function DateRangeFilter({ from, to }) {
   }
 
   return (
-    <FilterPopover label={t('audit.date')} summary={describeRange()}>
+    <FilterPopover
+      label={t('audit.date')}
+      summary={describeRange()}
+      isActive={Boolean(firstDay || lastDay)}
+      align="end"
+    >
       <DayInput label={t('common.from')} {...from} />
       <DayInput label={t('common.to')} {...to} />
       <Popover.Close asChild>

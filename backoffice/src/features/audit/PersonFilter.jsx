@@ -17,7 +17,7 @@ export function PersonFilter({ value: userId, onChange }) {
   const selectedName = userId ? (query.data?.name ?? t('audit.person')) : t('audit.allPeople');
 
   return (
-    <FilterPopover label={t('audit.person')} summary={selectedName}>
+    <FilterPopover label={t('audit.person')} summary={selectedName} isActive={userId !== ''}>
       <PersonSearch onSelect={onChange} />
     </FilterPopover>
   );
@@ -29,12 +29,13 @@ function PersonSearch({ onSelect }) {
   const query = usePagedList('/employees', { listName: 'employees', query: { q: searchText } });
 
   function renderOptions({ rows }) {
-    if (rows.length === 0)
+    if (rows.length === 0) {
       return (
         <p>
           <Hint>{t('common.noMatch.title')}</Hint>
         </p>
       );
+    }
     return rows.map(({ id, name, email }) => (
       <Popover.Close key={id} className={styles.option} onClick={() => onSelect(id)}>
         <Summary

@@ -6,8 +6,7 @@
 }
 
 .options {
-  max-height: 300px;
-
+  max-height: 320px;
   overflow-y: auto;
 
   > p {

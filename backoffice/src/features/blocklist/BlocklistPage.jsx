@@ -3,7 +3,7 @@ import { banOutline, trashOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../api/queries';
 import { sendRequest } from '../../api/sendRequest';
-import { IconButton } from '../../components/controls/Button';
+import { Button, IconButton } from '../../components/controls/Button';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { Summary } from '../../components/display/Summary';
 import { Imei, WrappedText } from '../../components/display/values';
@@ -15,6 +15,7 @@ import { useDialog } from '../../hooks/useDialog';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { useFormatters } from '../../localization/useFormatters';
 import { CatalogActions } from '../imports/CatalogActions';
+import { ImportDialog } from '../imports/ImportDialog';
 import { BlocklistEntryDialog } from './BlocklistEntryDialog';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -81,7 +82,11 @@ export function BlocklistPage() {
             icon={banOutline}
             title={t('blocklist.empty.title')}
             message={t('blocklist.empty.message')}
-          />
+          >
+            <Button onClick={() => openDialog(ImportDialog, { catalog: 'blocklist' })}>
+              {t('csv.catalogs.blocklist.title')}
+            </Button>
+          </EmptyView>
         }
       />
       {dialog}

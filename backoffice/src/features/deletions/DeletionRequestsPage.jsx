@@ -5,7 +5,7 @@ import { sendRequest } from '../../api/sendRequest';
 import { Button } from '../../components/controls/Button';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { Avatar } from '../../components/display/Avatar';
-import { Summary, SummaryCard } from '../../components/display/Summary';
+import { Summary } from '../../components/display/Summary';
 import { Tag } from '../../components/display/Tag';
 import { RelativeTime } from '../../components/display/values';
 import { EmptyView } from '../../components/feedback/EmptyView';
@@ -14,6 +14,7 @@ import { ChipFilter } from '../../components/lists/filters';
 import { PagedTable } from '../../components/lists/PagedTable';
 import { useDialog } from '../../hooks/useDialog';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { PersonCard } from '../employees/employeeDisplay';
 
 const STATE_STYLES = {
   open: { tone: 'warning', icon: time },
@@ -97,7 +98,7 @@ export function DeletionRequestsPage() {
   );
 }
 
-function CompletionDialog({ request: { id, name, email }, onClose }) {
+function CompletionDialog({ request, onClose }) {
   const { t } = useTranslation();
 
   return (
@@ -108,10 +109,10 @@ function CompletionDialog({ request: { id, name, email }, onClose }) {
       description={t('deletions.complete.description')}
       submitLabel={t('deletions.complete.action')}
       successMessageKey="deletions.complete.success"
-      onSubmit={() => sendRequest('POST', `/deletion-requests/${id}/complete`)}
+      onSubmit={() => sendRequest('POST', `/deletion-requests/${request.id}/complete`)}
       onClose={onClose}
     >
-      <SummaryCard leading={<Avatar name={name} />} title={name} detail={email} />
+      <PersonCard person={request} />
     </FormDialog>
   );
 }

@@ -7,12 +7,15 @@ import { Imei } from '../../components/display/values';
 import { useFormatters } from '../../localization/useFormatters';
 import { LastCheckIn } from '../devices/deviceDisplay';
 import { EmployeeLink } from '../employees/employeeDisplay';
+import { useStoreOptions } from '../stores/useStoreOptions';
 import { ContractDialog } from './dialogs/ContractDialog';
 import { MoveDeviceDialog } from './dialogs/MoveDeviceDialog';
 
 export function DeviceDetailsPanel({ device, isEditable, openDialog }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+  const { data: storeOptions = [] } = useStoreOptions();
+  const otherStoreOptions = storeOptions.filter(({ value }) => value !== device.storeId);
 
   const contractButton = (
     <IconButton
@@ -21,11 +24,11 @@ export function DeviceDetailsPanel({ device, isEditable, openDialog }) {
       onClick={() => openDialog(ContractDialog)}
     />
   );
-  const storeButton = (
+  const storeButton = otherStoreOptions.length > 0 && (
     <IconButton
       icon={swapHorizontalOutline}
       label={t('device.move.title')}
-      onClick={() => openDialog(MoveDeviceDialog)}
+      onClick={() => openDialog(MoveDeviceDialog, { storeOptions: otherStoreOptions })}
     />
   );
 

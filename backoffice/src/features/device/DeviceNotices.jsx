@@ -1,10 +1,9 @@
-import { getCommandOutcome } from '@tenlo/domain/commands';
 import { getActivationPermission, isControllable } from '@tenlo/domain/devices';
 import { DEVICE_STATUS_TONES } from '@tenlo/domain/palettes';
-import { link, time } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
+import { useDeviceAlerts } from '../devices/useDeviceAlerts';
 import { useSession } from '../session/useSession';
 import { ActivationDialog } from './dialogs/ActivationDialog';
 import { CancelCommandDialog } from './dialogs/CancelCommandDialog';
@@ -12,75 +11,50 @@ import { CommandDialog } from './dialogs/CommandDialog';
 
 export function DeviceNotices({ device, openDialog }) {
   const { t } = useTranslation();
-  const { permissions } = useSession();
-  const { status, connectedAt, lastStatusCommand } = device;
+  const alerts = useDeviceAlerts(device);
 
-  if (!isControllable(status)) {
+  if (!isControllable(device.status)) {
     return (
       <Notice
-        tone={DEVICE_STATUS_TONES[status]}
-        title={t(`device.statusNotices.${status}.title`)}
-        message={t(`device.statusNotices.${status}.message`)}
+        tone={DEVICE_STATUS_TONES[device.status]}
+        title={t(`device.statusNotices.${device.status}.title`)}
+        message={t(`device.statusNotices.${device.status}.message`)}
       />
     );
   }
 
-  return (
-    <>
-      {!connectedAt && (
-        <Notice
-          tone="warning"
-          icon={link}
-          title={t('device.notConnected.title')}
-          message={t('device.notConnected.message')}
-        >
-          {permissions.includes(getActivationPermission(device)) && (
-            <Button onClick={() => openDialog(ActivationDialog)}>
-              {t('device.activation.action')}
-            </Button>
-          )}
-        </Notice>
-      )}
-      {lastStatusCommand && <CommandNotice command={lastStatusCommand} openDialog={openDialog} />}
-    </>
-  );
+  return alerts.map(({ name, ...notice }) => (
+    <Notice key={name} {...notice}>
+      <AlertButton alertName={name} device={device} openDialog={openDialog} />
+    </Notice>
+  ));
 }
 
-function CommandNotice({ command, openDialog }) {
+function AlertButton({ alertName, device, openDialog }) {
   const { t } = useTranslation();
-  const { type } = command;
-  const isPermitted = useSession().permissions.includes(type);
-  const outcome = getCommandOutcome(command);
+  const { permissions } = useSession();
+  const command = device.lastStatusCommand;
 
-  if (outcome === 'pending') {
-    return (
-      <Notice
-        tone="warning"
-        icon={time}
-        title={t(`commands.types.${type}.pending`)}
-        message={t('commands.pendingMessage')}
-      >
-        {isPermitted && (
-          <Button onClick={() => openDialog(CancelCommandDialog, { command })}>
-            {t('commands.cancel.action')}
-          </Button>
-        )}
-      </Notice>
-    );
-  }
-  if (outcome !== 'failed' && outcome !== 'expired') return null;
+  const resendAction = {
+    permission: command?.type,
+    label: t('commands.sendAgain'),
+    onClick: () => openDialog(CommandDialog, { type: command.type }),
+  };
+  const action = {
+    command_failed: resendAction,
+    command_expired: resendAction,
+    command_pending: {
+      permission: command?.type,
+      label: t('commands.cancel.action'),
+      onClick: () => openDialog(CancelCommandDialog, { command }),
+    },
+    never_connected: {
+      permission: getActivationPermission(device),
+      label: t('device.activation.action'),
+      onClick: () => openDialog(ActivationDialog),
+    },
+  }[alertName];
 
-  return (
-    <Notice
-      tone="danger"
-      title={t(`commands.types.${type}.undelivered`)}
-      message={t(`commands.undeliveredMessages.${outcome}`)}
-    >
-      {isPermitted && (
-        <Button onClick={() => openDialog(CommandDialog, { type })}>
-          {t('commands.sendAgain')}
-        </Button>
-      )}
-    </Notice>
-  );
+  if (!permissions.includes(action?.permission)) return null;
+  return <Button onClick={action.onClick}>{action.label}</Button>;
 }

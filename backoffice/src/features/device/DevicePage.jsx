@@ -7,9 +7,9 @@ import { DeviceStatusTag, formatModelName } from '../devices/deviceDisplay';
 import { CommandsPanel } from './CommandsPanel';
 import { DeviceActions } from './DeviceActions';
 import { DeviceDetailsPanel } from './DeviceDetailsPanel';
+import { DeviceHistoryPanel } from './DeviceHistoryPanel';
 import { DeviceNotices } from './DeviceNotices';
 import { useDevice } from './deviceQueries';
-import { HistoryPanel } from './HistoryPanel';
 import { PhotosPanel } from './PhotosPanel';
 
 export function DevicePage() {
@@ -22,6 +22,7 @@ export function DevicePage() {
 
   const openDeviceDialog = (Component, props) => openDialog(Component, { device, ...props });
   const isEnrolled = device.status !== 'enrolling' && device.status !== 'rejected';
+  const showsPhotos = device.status !== 'rejected' || device.photos.length > 0;
 
   return (
     <Page
@@ -44,12 +45,12 @@ export function DevicePage() {
               isEditable={isEnrolled}
               openDialog={openDeviceDialog}
             />
-            <PhotosPanel device={device} openDialog={openDeviceDialog} />
+            {showsPhotos && <PhotosPanel device={device} openDialog={openDeviceDialog} />}
           </>
         }
       >
         {isEnrolled && <CommandsPanel device={device} openDialog={openDeviceDialog} />}
-        <HistoryPanel device={device} />
+        <DeviceHistoryPanel device={device} />
       </PageColumns>
       {dialog}
     </Page>

@@ -1,9 +1,5 @@
-import { SECOND_MS } from '@tenlo/domain/durations';
-import { usePagedList, useResource } from '../../api/queries';
-
-// A phone can connect or report a result at any moment. Polling stops while the tab is hidden.
-const POLL_INTERVAL_MS = 3 * SECOND_MS;
-const PANEL_PAGE_SIZE = 5;
+// These queries poll, because a phone can connect or report a result at any moment.
+import { PANEL_PAGE_SIZE, POLL_INTERVAL_MS, usePagedList, useResource } from '../../api/queries';
 
 export function useDevice(deviceId) {
   return useResource(`/devices/${encodeURIComponent(deviceId)}`, {

@@ -48,8 +48,12 @@ export function DeviceCard({ device }) {
   return (
     <SummaryCard
       leading={<IconTile icon={phonePortraitOutline} tone="brand" />}
-      title={`${formatModelName(device)} · ${device.customerRef}`}
-      detail={<Imei value={device.imei} />}
+      title={formatModelName(device)}
+      detail={
+        <>
+          <Imei value={device.imei} /> · {device.customerRef}
+        </>
+      }
     />
   );
 }

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { RowLink } from '../../components/display/RowList';
+import { TonedText } from '../../components/display/Tag';
 import { Imei, TruncatedText } from '../../components/display/values';
 import { DeviceStatusTag, LastCheckIn, formatModelName } from './deviceDisplay';
+import { useDeviceAlerts } from './useDeviceAlerts';
 
 export function useDeviceColumns() {
   const { t } = useTranslation();
@@ -10,11 +12,7 @@ export function useDeviceColumns() {
     {
       header: t('devices.fields.model'),
       width: '26%',
-      renderCell: (device) => (
-        <RowLink to={`/devices/${device.id}`}>
-          <TruncatedText>{formatModelName(device)}</TruncatedText>
-        </RowLink>
-      ),
+      renderCell: (device) => <ModelCell device={device} />,
     },
     {
       header: t('devices.fields.imei'),
@@ -44,4 +42,21 @@ export function useDeviceColumns() {
       renderCell: ({ status }) => <DeviceStatusTag status={status} />,
     },
   ];
+}
+
+function ModelCell({ device }) {
+  const [alert] = useDeviceAlerts(device);
+
+  return (
+    <>
+      <RowLink to={`/devices/${device.id}`}>
+        <TruncatedText>{formatModelName(device)}</TruncatedText>
+      </RowLink>
+      {alert && (
+        <TonedText tone={alert.tone} icon={alert.icon}>
+          {alert.title}
+        </TonedText>
+      )}
+    </>
+  );
 }

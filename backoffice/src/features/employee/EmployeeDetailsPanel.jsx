@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
 import { DetailList, DetailRow } from '../../components/display/DetailList';
 import { Panel } from '../../components/display/Panel';
 import { useFormatters } from '../../localization/useFormatters';
@@ -10,12 +9,9 @@ export function EmployeeDetailsPanel({ employee }) {
   const { formatDate } = useFormatters();
 
   return (
-    <Panel
-      title={t('common.details')}
-      action={<Link to={`/audit-log?userId=${employee.id}`}>{t('employee.activity')}</Link>}
-    >
+    <Panel title={t('common.details')}>
       <DetailList>
-        {employee.email && <DetailRow label={t('common.email')}>{employee.email}</DetailRow>}
+        <DetailRow label={t('common.email')}>{employee.email}</DetailRow>
         <DetailRow label={t('roles.role')}>{t(`roles.names.${employee.roleName}`)}</DetailRow>
         <DetailRow label={t('stores.title')}>
           <StoreNameList stores={employee.stores} />

@@ -1,5 +1,4 @@
-import { hasExpired } from '@tenlo/domain/durations';
-import { scanOutline } from 'ionicons/icons';
+import { closeCircleOutline, refreshOutline, scanOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { sendRequest } from '../../api/sendRequest';
 import { Button } from '../../components/controls/Button';
@@ -10,54 +9,72 @@ import { Notice } from '../../components/feedback/Notice';
 import { useFormatters } from '../../localization/useFormatters';
 import { FaceStatusTag } from '../employees/employeeDisplay';
 
-const OPERATIONS_BY_FACE_STATUS = {
-  not_enrolled: 'approval',
-  approval_pending: 'approval',
-  enrolled: 'reset',
+// With no face to erase, a reset only ends the approval and signs every phone out.
+const OPERATIONS = {
+  approval: { route: 'face-approval', icon: scanOutline, tone: 'brand', variant: 'primary' },
+  rejection: { route: 'face-reset', icon: closeCircleOutline, tone: 'danger' },
+  reset: { route: 'face-reset', icon: refreshOutline, tone: 'danger' },
 };
 
 export function FacePanel({ employee, openDialog }) {
   const { t } = useTranslation();
   const { formatDateTime, formatTime } = useFormatters();
-  const { faceStatus, faceApprovalExpiresAt, faceLockedUntil } = employee;
-  const operation = OPERATIONS_BY_FACE_STATUS[faceStatus];
-  const expiry = faceApprovalExpiresAt && formatDateTime(faceApprovalExpiresAt);
+  const { faceStatus, faceLockedUntil, waitingInstallationCount } = employee;
+  const statusTime = employee.approvalRequestedAt ?? employee.faceApprovalExpiresAt;
+  const time = statusTime && formatDateTime(statusTime);
 
   return (
     <Panel isPadded title={t('employees.face')} action={<FaceStatusTag faceStatus={faceStatus} />}>
-      <Hint>{t(`employee.face.explanations.${faceStatus}`, { expiry })}</Hint>
-      {!hasExpired(faceLockedUntil, new Date()) && (
+      <Hint>{t(`employee.face.explanations.${faceStatus}`, { time })}</Hint>
+      {waitingInstallationCount > 1 && (
+        <Notice
+          tone="warning"
+          title={t('employee.face.severalPhones.title', { phoneCount: waitingInstallationCount })}
+          message={t('employee.face.severalPhones.message')}
+        />
+      )}
+      {faceLockedUntil && (
         <Notice
           tone="warning"
           title={t('employee.face.locked.title')}
           message={t('employee.face.locked.message', { time: formatTime(faceLockedUntil) })}
         />
       )}
-      {operation && (
+      {getOperationNames(employee).map((name) => (
         <Button
-          variant={faceStatus === 'approval_pending' ? 'primary' : 'secondary'}
-          icon={scanOutline}
-          onClick={() => openDialog(FaceDialog, { operation })}
+          key={name}
+          variant={OPERATIONS[name].variant}
+          icon={OPERATIONS[name].icon}
+          onClick={() => openDialog(FaceDialog, { operationName: name })}
         >
-          {t(`employee.face.operations.${operation}.action`)}
+          {t(`employee.face.operations.${name}.action`)}
         </Button>
-      )}
+      ))}
     </Panel>
   );
 }
 
-function FaceDialog({ employee, operation, onClose }) {
+function getOperationNames({ faceStatus, waitingInstallationCount }) {
+  if (faceStatus === 'enrolled') return ['reset'];
+  if (waitingInstallationCount === 1) return ['approval', 'rejection'];
+  return waitingInstallationCount > 1 || faceStatus === 'approved' ? ['rejection'] : [];
+}
+
+function FaceDialog({ employee, operationName, onClose }) {
   const { t } = useTranslation();
+  const { route, icon, tone } = OPERATIONS[operationName];
 
   return (
     <FormDialog
-      icon={scanOutline}
-      tone={operation === 'reset' ? 'danger' : 'brand'}
-      title={t(`employee.face.operations.${operation}.title`)}
-      description={t(`employee.face.operations.${operation}.description`, { name: employee.name })}
-      submitLabel={t(`employee.face.operations.${operation}.action`)}
-      successMessageKey={`employee.face.operations.${operation}.success`}
-      onSubmit={() => sendRequest('POST', `/employees/${employee.id}/face-${operation}`)}
+      icon={icon}
+      tone={tone}
+      title={t(`employee.face.operations.${operationName}.title`)}
+      description={t(`employee.face.operations.${operationName}.description`, {
+        name: employee.name,
+      })}
+      submitLabel={t(`employee.face.operations.${operationName}.action`)}
+      successMessageKey={`employee.face.operations.${operationName}.success`}
+      onSubmit={() => sendRequest('POST', `/employees/${employee.id}/${route}`)}
       onClose={onClose}
     />
   );

@@ -9,6 +9,7 @@ import { PERMISSION_ICONS } from '../roles/permissionIcons';
 import { updateEmployee } from './updateEmployee';
 
 const OVERRIDES_BY_SETTING = { inherit: undefined, allow: true, deny: false };
+const SETTING_TONES = { allow: 'success', deny: 'danger' };
 const SETTINGS = Object.keys(OVERRIDES_BY_SETTING);
 
 export function PermissionsPanel({ employee }) {
@@ -33,7 +34,6 @@ export function PermissionsPanel({ employee }) {
             permission={permission}
             isGranted={employee.permissions.includes(permission)}
             override={overrides[permission]}
-
             onChange={(override) => write.mutate({ ...overrides, [permission]: override })}
           />
         ))}
@@ -57,10 +57,10 @@ function PermissionRow({ permission, isGranted, override, onChange }) {
       <ToggleGroup
         variant="segments"
         label={name}
-
         options={SETTINGS.map((value) => ({
           value,
           label: t(`employee.permissions.settings.${value}`),
+          tone: SETTING_TONES[value],
         }))}
         value={SETTINGS.find((setting) => OVERRIDES_BY_SETTING[setting] === override)}
         onChange={(setting) => onChange(OVERRIDES_BY_SETTING[setting])}

@@ -9,6 +9,8 @@ import {
 } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
+import { Avatar } from '../../components/display/Avatar';
+import { SummaryCard } from '../../components/display/Summary';
 import { Tag } from '../../components/display/Tag';
 
 const STATUS_STYLES = {
@@ -39,4 +41,9 @@ export function FaceStatusTag({ faceStatus }) {
 export function EmployeeLink({ id, name }) {
   const { t } = useTranslation();
   return name ? <Link to={`/employees/${id}`}>{name}</Link> : t('common.deletedAccount');
+}
+
+/** Names the person whom a dialog or page acts on. */
+export function PersonCard({ person: { name, email } }) {
+  return <SummaryCard leading={<Avatar name={name} />} title={name} detail={email} />;
 }

@@ -51,6 +51,7 @@ export function CsvFileField() {
         id={messageId}
         error={fieldState.error}
         errorValues={{ maxMegabytes: MAX_MEGABYTES }}
+        hint={!file && t('csv.file.formatHint')}
       />
     </div>
   );

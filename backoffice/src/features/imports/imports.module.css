@@ -5,7 +5,7 @@
 
 .dropArea {
   position: relative;
-  padding: 20px;
+  padding: 24px 20px;
   border: 1.5px dashed var(--control-border);
   border-radius: var(--radius-box);
 

@@ -1,4 +1,4 @@
-import { LOCALES, isValidEmail } from '@tenlo/domain/text';
+import { isValidEmail } from '@tenlo/domain/text';
 import { personAddOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { sendRequest } from '../../api/sendRequest';
@@ -50,7 +50,10 @@ export function InvitationDialog({ onClose }) {
         <SelectField
           name="locale"
           label={t('invitations.form.language')}
-          options={LOCALES.map((value) => ({ value, label: t(`preferences.languages.${value}`) }))}
+          options={company.locales.map((value) => ({
+            value,
+            label: t(`preferences.languages.${value}`),
+          }))}
         />
       </FieldRow>
       <AssignmentFields validateStoreIds={validateStoreIds} />

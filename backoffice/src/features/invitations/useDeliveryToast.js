@@ -8,11 +8,12 @@ export function useDeliveryToast() {
 
   return function showDeliveryToast({ email, deliveredAt }) {
     if (deliveredAt) showToast({ tone: 'success', title: t('invitations.sent'), message: email });
-    else
+    else {
       showToast({
         tone: 'danger',
         title: t('invitations.deliveryFailed.title'),
         message: t('invitations.deliveryFailed.message', { email }),
       });
+    }
   };
 }

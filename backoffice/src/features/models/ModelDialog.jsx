@@ -1,18 +1,14 @@
 import { LIMITS } from '@tenlo/domain/limits';
 import { hardwareChipOutline } from 'ionicons/icons';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { usePagedList } from '../../api/queries';
 import { sendRequest } from '../../api/sendRequest';
-import { ToggleGroup } from '../../components/controls/ToggleGroup';
 import { FormDialog } from '../../components/dialogs/FormDialog';
-import { Hint } from '../../components/display/values';
 import { ErrorNotice, Notice } from '../../components/feedback/Notice';
 import { FieldRow, TextField } from '../../components/forms/TextField';
 import { formatModelName } from '../devices/deviceDisplay';
+import { ModelSuggestions } from './ModelSuggestions';
 import { parseTacList } from './parseTacList';
-
-const SUGGESTION_COUNT = 4;
 
 /** Adds a new model, more TACs to the model `modelKey`, or the refused `tac` to any model. */
 export function ModelDialog({ modelKey, tac, onClose }) {
@@ -73,35 +69,6 @@ function TacsField(props) {
       validate={(text) => 'tacs' in parseTacList(text) || 'validation.tac'}
       {...props}
     />
-  );
-}
-
-/** Existing models that match the typed names. Choosing one avoids a second spelling of it. */
-function ModelSuggestions() {
-  const { t } = useTranslation();
-  const { setValue } = useFormContext();
-  const typedName = formatModelName(useWatch()).trim();
-  const query = { q: typedName.slice(0, LIMITS.searchLength), limit: SUGGESTION_COUNT };
-  const models = usePagedList('/models', { listName: 'models', query }).data?.rows ?? [];
-  if (models.length === 0) return null;
-
-  function selectModel(name) {
-    const selectedModel = models.find((model) => formatModelName(model) === name);
-    for (const field of ['brand', 'model'])
-      setValue(field, selectedModel[field], { shouldDirty: true, shouldValidate: true });
-  }
-
-  return (
-    <>
-      <Hint>{t('models.form.suggestions')}</Hint>
-      <ToggleGroup
-        variant="chips"
-        label={t('models.form.suggestions')}
-        options={models.map(formatModelName).map((name) => ({ value: name, label: name }))}
-        value={typedName}
-        onChange={selectModel}
-      />
-    </>
   );
 }
 

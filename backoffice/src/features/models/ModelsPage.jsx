@@ -1,20 +1,19 @@
-import { add, barcodeOutline, hardwareChipOutline, trashOutline } from 'ionicons/icons';
+import { hardwareChipOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { usePagedList } from '../../api/queries';
-import { sendRequest } from '../../api/sendRequest';
-import { ActionMenu } from '../../components/controls/Menu';
-import { FormDialog } from '../../components/dialogs/FormDialog';
+import { Button } from '../../components/controls/Button';
 import { Summary } from '../../components/display/Summary';
 import { Tag, TagList } from '../../components/display/Tag';
-import { Digits, Hint } from '../../components/display/values';
+import { Digits } from '../../components/display/values';
 import { EmptyView } from '../../components/feedback/EmptyView';
 import { Page } from '../../components/layout/Page';
 import { FilterBar, SearchFilter } from '../../components/lists/filters';
 import { PagedTable } from '../../components/lists/PagedTable';
 import { useDialog } from '../../hooks/useDialog';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
-import { formatModelName } from '../devices/deviceDisplay';
 import { CatalogActions } from '../imports/CatalogActions';
+import { ImportDialog } from '../imports/ImportDialog';
+import { ModelActions } from './ModelActions';
 import { ModelDialog } from './ModelDialog';
 import { RefusedTacsPanel } from './RefusedTacsPanel';
 import { TacsDialog } from './TacsDialog';
@@ -31,7 +30,10 @@ export function ModelsPage() {
       width: '34%',
       renderCell: ({ brand, model }) => <Summary title={model} detail={brand} />,
     },
-    { header: t('models.tacs'), renderCell: (row) => <TacPreview {...row} /> },
+    {
+      header: t('models.tacs'),
+      renderCell: (row) => <TacPreview {...row} openDialog={openDialog} />,
+    },
     {
       header: t('common.actions'),
       variant: 'actions',
@@ -69,7 +71,11 @@ export function ModelsPage() {
             icon={hardwareChipOutline}
             title={t('models.empty.title')}
             message={t('models.empty.message')}
-          />
+          >
+            <Button onClick={() => openDialog(ImportDialog, { catalog: 'models' })}>
+              {t('csv.catalogs.models.title')}
+            </Button>
+          </EmptyView>
         }
       />
       {dialog}
@@ -77,7 +83,7 @@ export function ModelsPage() {
   );
 }
 
-function TacPreview({ tacs, tacCount }) {
+function TacPreview({ brand, model, tacs, tacCount, openDialog }) {
   const { t } = useTranslation();
 
   return (
@@ -88,54 +94,13 @@ function TacPreview({ tacs, tacCount }) {
         </Tag>
       ))}
       {tacCount > tacs.length && (
-        <Hint>{t('models.moreTacs', { count: tacCount - tacs.length })}</Hint>
+        <Button
+          variant="text"
+          onClick={() => openDialog(TacsDialog, { modelKey: { brand, model } })}
+        >
+          {t('models.moreTacs', { count: tacCount - tacs.length })}
+        </Button>
       )}
     </TagList>
-  );
-}
-
-/** `modelKey` is the `{ brand, model }` that identifies a model in the API. */
-function ModelActions({ modelKey, openDialog }) {
-  const { t } = useTranslation();
-  const actions = [
-    {
-      label: t('models.addTacs'),
-      icon: add,
-      onSelect: () => openDialog(ModelDialog, { modelKey }),
-    },
-    {
-      label: t('models.tacList.action'),
-      icon: barcodeOutline,
-      onSelect: () => openDialog(TacsDialog, { modelKey }),
-    },
-    {
-      label: t('models.remove.action'),
-      icon: trashOutline,
-      tone: 'danger',
-      onSelect: () => openDialog(RemoveModelDialog, { modelKey }),
-    },
-  ];
-  return (
-    <ActionMenu
-      label={t('common.actionsFor', { name: formatModelName(modelKey) })}
-      actions={actions}
-    />
-  );
-}
-
-function RemoveModelDialog({ modelKey, onClose }) {
-  const { t } = useTranslation();
-
-  return (
-    <FormDialog
-      icon={trashOutline}
-      tone="danger"
-      title={t('models.remove.title')}
-      description={t('models.remove.description', { name: formatModelName(modelKey) })}
-      submitLabel={t('models.remove.action')}
-      successMessageKey="models.remove.success"
-      onSubmit={() => sendRequest('DELETE', '/models', { query: modelKey })}
-      onClose={onClose}
-    />
   );
 }

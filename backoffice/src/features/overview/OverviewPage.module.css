@@ -55,3 +55,7 @@
   gap: 8px;
   font: var(--font-body);
 }
+
+.stepButton {
+  min-width: 9.5rem;
+}

@@ -7,6 +7,7 @@ import { Panel } from '../../components/display/Panel';
 import { ListRow, RowList } from '../../components/display/RowList';
 import { Tag } from '../../components/display/Tag';
 import { Hint } from '../../components/display/values';
+import styles from './OverviewPage.module.css';
 
 export function SetupChecklist({ setup, onAddStore, onInvite }) {
   const { t } = useTranslation();
@@ -57,7 +58,11 @@ export function SetupChecklist({ setup, onAddStore, onInvite }) {
                 {t('common.done')}
               </Tag>
             ) : (
-              <Button variant={step === nextStep ? 'primary' : 'secondary'} {...step.buttonProps}>
+              <Button
+                className={styles.stepButton}
+                variant={step === nextStep ? 'primary' : 'secondary'}
+                {...step.buttonProps}
+              >
                 {t(`overview.setup.steps.${step.name}.action`)}
               </Button>
             )}

@@ -78,7 +78,7 @@ function RoleHeading({ role }) {
   return (
     <div className={styles.roleHeading}>
       <strong>{t(`roles.names.${role.name}`)}</strong>
-      <Link to={`/employees?roleId=${role.id}`}>
+      <Link to={`/employees?roleId=${role.id}&status=active`}>
         {t('employees.count', { count: role.employeeCount })}
       </Link>
     </div>

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Link, Navigate, useLocation } from 'react-router';
 import { sendRequest } from '../../api/sendRequest';
 import { Button } from '../../components/controls/Button';
-import { Avatar } from '../../components/display/Avatar';
-import { SummaryCard } from '../../components/display/Summary';
 import { ErrorNotice } from '../../components/feedback/Notice';
 import { SplashScreen, StandalonePage } from '../../components/layout/StandalonePage';
+import { PersonCard } from '../employees/employeeDisplay';
+import { LoadErrorPage } from './LoadErrorPage';
 import { PasskeyButton } from './PasskeyButton';
-import { LoadErrorPage } from './SessionGate';
 import { usePasskeySetup } from './usePasskeySignIn';
 
 // The server answers invalid_request when the link has lost its token.
@@ -31,7 +30,7 @@ export function PasskeySetupPage() {
   if (INVALID_LINK_REASONS.includes(query.error?.reason)) return <InvalidLinkPage />;
   if (query.isError) return <LoadErrorPage query={query} />;
 
-  const { companyName, name, email } = query.data;
+  const { companyName } = query.data;
   return (
     <StandalonePage
       icon={fingerPrintOutline}
@@ -39,7 +38,7 @@ export function PasskeySetupPage() {
       message={t('session.setup.message', { companyName })}
       footnote={t('session.setup.footnote')}
     >
-      <SummaryCard leading={<Avatar name={name} />} title={name} detail={email} />
+      <PersonCard person={query.data} />
       <ErrorNotice error={setup.error} />
       <PasskeyButton mutation={setup}>{t('session.setup.submit')}</PasskeyButton>
       {setup.error?.reason === 'passkey_exists' && (

@@ -1,8 +1,5 @@
-import { cloudOfflineOutline } from 'ionicons/icons';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/controls/Button';
-import { SplashScreen, StandalonePage } from '../../components/layout/StandalonePage';
-import { useErrorDescription } from '../../localization/useErrorDescription';
+import { SplashScreen } from '../../components/layout/StandalonePage';
+import { LoadErrorPage } from './LoadErrorPage';
 import { SessionExpiredDialog } from './SessionExpiredDialog';
 import { SignInPage } from './SignInPage';
 import { SessionContext, useSessionQuery } from './useSession';
@@ -20,18 +17,5 @@ export function SessionGate({ children }) {
       {children}
       {session.hasExpired && <SessionExpiredDialog />}
     </SessionContext>
-  );
-}
-
-export function LoadErrorPage({ query }) {
-  const { t } = useTranslation();
-  const describeError = useErrorDescription();
-
-  return (
-    <StandalonePage icon={cloudOfflineOutline} tone="danger" {...describeError(query.error)}>
-      <Button variant="primary" onClick={() => query.refetch()}>
-        {t('common.retry')}
-      </Button>
-    </StandalonePage>
   );
 }

@@ -19,8 +19,9 @@ export function useSessionQuery() {
       try {
         return await sendRequest('GET', '/session');
       } catch (error) {
-        if (error.reason === 'unauthenticated' && !client.getQueryData(SESSION_QUERY_KEY))
+        if (error.reason === 'unauthenticated' && !client.getQueryData(SESSION_QUERY_KEY)) {
           return null;
+        }
         throw error;
       }
     },

@@ -68,15 +68,14 @@ export function StoreDialog({ store, onClose }) {
 
 function CoordinatesField() {
   const { t } = useTranslation();
-  // i18next would read a value named `lng` as the language.
-  const {
-    error,
-    lat: latitude,
-    lng: longitude,
-  } = parseCoordinates(useWatch({ name: 'coordinates' }));
+  const { error, lat, lng } = parseCoordinates(useWatch({ name: 'coordinates' }));
+  // Naming the hemispheres reveals a lost minus sign.
   const hint = error
     ? t('stores.form.coordinatesHint')
-    : t('stores.form.parsedCoordinates', { latitude, longitude });
+    : [
+        t(lat < 0 ? 'stores.form.south' : 'stores.form.north', { degrees: Math.abs(lat) }),
+        t(lng < 0 ? 'stores.form.west' : 'stores.form.east', { degrees: Math.abs(lng) }),
+      ].join(', ');
 
   return (
     <TextField

@@ -17,7 +17,8 @@ export function StoreNames({ stores }) {
 
 /** Every name in full, unless there are too many to read. */
 export function StoreNameList({ stores }) {
-  if (stores.length === 0 || stores.length > MAX_LISTED_STORE_COUNT)
+  if (stores.length === 0 || stores.length > MAX_LISTED_STORE_COUNT) {
     return <StoreNames stores={stores} />;
+  }
   return stores.map(({ id, name }) => <p key={id}>{name}</p>);
 }

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { Button } from '../../components/controls/Button';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryView } from '../../components/feedback/QueryView';
 import { ChecklistField } from '../../components/forms/ChecklistField';
@@ -18,7 +20,11 @@ export function StoresField({ validate }) {
           options={options}
           validate={validate}
           emptyView={
-            <Notice tone="warning" title={t('stores.empty.title')} message={t('stores.addFirst')} />
+            <Notice tone="warning" title={t('stores.empty.title')} message={t('stores.addFirst')}>
+              <Button as={Link} to="/stores">
+                {t('stores.add')}
+              </Button>
+            </Notice>
           }
         />
       )}

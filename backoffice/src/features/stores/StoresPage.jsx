@@ -48,7 +48,7 @@ export function StoresPage() {
       header: t('employees.title'),
       variant: 'number',
       renderCell: ({ id, employeeCount }) => (
-        <Link to={`/employees?storeId=${id}`}>{formatNumber(employeeCount)}</Link>
+        <Link to={`/employees?storeId=${id}&status=active`}>{formatNumber(employeeCount)}</Link>
       ),
     },
     {
@@ -94,7 +94,11 @@ export function StoresPage() {
             icon={storefrontOutline}
             title={t('stores.empty.title')}
             message={t('stores.empty.message')}
-          />
+          >
+            <Button onClick={() => openDialog(StoreDialog)}>
+              {t('overview.setup.steps.store.title')}
+            </Button>
+          </EmptyView>
         }
       />
       {dialog}

@@ -19,8 +19,9 @@ import styles from './ActivationDialog.module.css';
 export function ActivationDialog({ device, onClose }) {
   const { t } = useTranslation();
   const [activation, setActivation] = useState(null);
-  if (activation)
-    return <ActivationCodeDialog deviceId={device.id} onClose={onClose} {...activation} />;
+  if (activation) {
+    return <ActivationCodeDialog device={device} onClose={onClose} {...activation} />;
+  }
 
   return (
     <FormDialog
@@ -40,18 +41,19 @@ export function ActivationDialog({ device, onClose }) {
   );
 }
 
-function ActivationCodeDialog({ deviceId, activationCode, expiresAt, onClose }) {
+function ActivationCodeDialog({ device, activationCode, expiresAt, onClose }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { serverUrl } = useSession();
-  const { imei, connectedAt } = useDevice(deviceId).data;
+  const { imei, connectedAt } = useDevice(device.id).data;
   const doneButton = (
     <Button variant="primary" onClick={onClose}>
       {t('common.done')}
     </Button>
   );
 
-  if (connectedAt) {
+  // Until the device has been reloaded, `connectedAt` is still that of the detached phone.
+  if (connectedAt && connectedAt !== device.connectedAt) {
     return (
       <Dialog
         key="connected"

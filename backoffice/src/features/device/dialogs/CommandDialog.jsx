@@ -41,7 +41,7 @@ export function CommandDialog({ device, type, onClose }) {
       {!device.connectedAt && (
         <Notice
           tone="warning"
-          title={t('device.notConnected.title')}
+          title={t('device.alerts.never_connected.title')}
           message={t('commands.needsConnection')}
         />
       )}

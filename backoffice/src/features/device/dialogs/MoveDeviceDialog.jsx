@@ -2,13 +2,10 @@ import { swapHorizontalOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { sendRequest } from '../../../api/sendRequest';
 import { FormDialog } from '../../../components/dialogs/FormDialog';
-import { ErrorNotice } from '../../../components/feedback/Notice';
 import { SelectField } from '../../../components/forms/SelectField';
-import { useStoreOptions } from '../../stores/useStoreOptions';
 
-export function MoveDeviceDialog({ device, onClose }) {
+export function MoveDeviceDialog({ device, storeOptions, onClose }) {
   const { t } = useTranslation();
-  const { data: options = [], error } = useStoreOptions();
 
   return (
     <FormDialog
@@ -25,9 +22,8 @@ export function MoveDeviceDialog({ device, onClose }) {
         name="storeId"
         label={t('device.move.label')}
         placeholder={t('device.move.placeholder')}
-        options={options.filter(({ value }) => value !== device.storeId)}
+        options={storeOptions}
       />
-      <ErrorNotice error={error} />
     </FormDialog>
   );
 }
