@@ -40,7 +40,7 @@ test('device statuses', async ({ page, openPage, openDevice, captureState }) => 
   await openDevice({ q: DEMO_DEVICES.active.customerRef });
   await captureState('07-active', 'No commands yet');
   await openDevice({ condition: 'unlock_undelivered' });
-  await captureState('08-locked-unlock-expired', 'The unlock did not arrive');
+  await captureState('08-locked-unlock-expired', 'Unlock did not arrive');
   await clickButton(page, 'Unlock');
   await captureState('09-unlock-dialog', 'Unlock this phone?');
   await openDevice({ status: 'enrolling' });
@@ -100,7 +100,7 @@ test('device dialogs', async ({ page, server, administrator, openDevice, capture
 
 test('activation', async ({ page, server, openDevice, captureState }) => {
   const { imei } = await openDevice({ condition: 'never_connected' });
-  await captureState('26-not-connected', 'This phone is not connected');
+  await captureState('26-not-connected', 'Not connected to Tenlo');
   await clickButton(page, 'New activation code');
   await clickButton(page, 'Create code');
   await captureState('27-activation-code', 'Connect the phone');

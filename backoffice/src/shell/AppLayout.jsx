@@ -26,7 +26,8 @@ export function AppLayout() {
         <StaleDataNotice />
         <Outlet />
       </main>
-      <ScrollRestoration />
+      {/* Every page load starts with the same `key`, and would inherit the last one's position. */}
+      <ScrollRestoration getKey={({ key }) => `${performance.timeOrigin}:${key}`} />
     </div>
   );
 }

@@ -87,3 +87,9 @@
     padding: 24px;
   }
 }
+
+@media (width < 568px) {
+  .content {
+    padding: 16px;
+  }
+}

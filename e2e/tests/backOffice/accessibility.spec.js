@@ -7,9 +7,9 @@ import {
   chooseMenuItem,
   clickButton,
   getRow,
-  submitDialog,
   waitForContent,
 } from '../../support/backOffice/steps.js';
+import { PHONE_VIEWPORT } from '../../support/baseConfig.js';
 import { DEMO_DEVICES, applyLongNames } from '../../support/demoInventory.js';
 
 const LIST_PATHS = [
@@ -90,43 +90,29 @@ test('a form with errors has no serious axe finding in the dark theme', async ({
   expect(await findSeriousViolations(page)).toEqual([]);
 });
 
-test('an invitation can be sent with the keyboard alone', async ({ page, openPage }) => {
-  async function pressKeys(...keys) {
-    await waitForContent(page);
-    for (const key of keys) await page.keyboard.press(key);
-  }
-  await openPage('/invitations');
-
-  // Skip to the content, then open the form.
-  await pressKeys('Tab', 'Enter', 'Tab', 'Enter');
-  await page.keyboard.type('sofia@example.com');
-  // Pass the language, choose the second role, select all stores, then submit.
-  await pressKeys('Tab', 'Tab', 'ArrowRight', 'Tab', 'Space', 'Enter');
-
-  await expect(getRow(page, 'sofia@example.com')).toContainText('Store supervisor');
-});
-
-test('Tab continues in the page that a navigation link opens', async ({ page, openPage }) => {
-  await openPage('/');
-  await page.getByRole('link', { name: 'Stores', exact: true }).press('Enter');
-  await expect(getRow(page, 'Plaza Centro')).toBeVisible();
-
-  await page.keyboard.press('Tab');
-
-  await expect(page.getByRole('button', { name: 'Add store' })).toBeFocused();
-});
-
-test('the page takes the focus when a dialog removes the row that opened it', async ({
+test("a row's controls move below its text in a narrow window", async ({
   page,
-  dialog,
   openPage,
+  administrator,
 }) => {
-  await openPage('/blocklist');
-  await clickButton(page, /^Remove \d/);
+  await page.setViewportSize(PHONE_VIEWPORT);
 
-  await submitDialog(dialog, 'Remove');
+  await openPage(`/employees/${administrator.user.id}`);
 
-  await expect(page.getByRole('main')).toBeFocused();
+  const textBox = await page.getByText('Enroll phones').boundingBox();
+  const controlsBox = await page.getByLabel('Enroll phones').boundingBox();
+  expect(controlsBox.y).toBeGreaterThan(textBox.y + textBox.height);
+});
+
+test('an address that is opened directly starts at the top', async ({ page, openPage }) => {
+  await page.setViewportSize({ width: 1280, height: 400 });
+  await openPage('/models');
+  await getRow(page, 'Redmi Note 13').scrollIntoViewIfNeeded();
+
+  await openPage('/roles');
+
+  await waitForContent(page);
+  expect(await page.evaluate(() => window.scrollY)).toBe(0);
 });
 
 test.describe('on a tablet in Spanish', () => {

@@ -47,7 +47,7 @@ test('a lock is pending until the phone is back online', async ({
   await openDevice();
   await clickButton(page, 'Lock');
   await submitDialog(dialog, 'Lock phone');
-  await expect(page.getByText('The lock is on its way')).toBeVisible();
+  await expect(page.getByText('Lock is on its way')).toBeVisible();
 
   phone.setOnline(true);
 

@@ -50,7 +50,7 @@ test("the list names a device's pending command", async ({
 
   await openPage('/devices');
 
-  await expect(getBodyRows(page)).toHaveText([/The lock is on its way/]);
+  await expect(getBodyRows(page)).toHaveText([/Lock is on its way/]);
 });
 
 test('an export has the filtered devices only', async ({ page, openPage, supervisor, device }) => {

@@ -96,6 +96,20 @@ test('disabling an account signs the employee out', async ({
   expect((await associate.get('/me')).status).toBe(401);
 });
 
+test('an administrator is warned before giving up their own role', async ({
+  page,
+  dialog,
+  openPage,
+  administrator,
+}) => {
+  await openPage(`/employees/${administrator.user.id}`);
+  await clickButton(page, 'Edit role and stores');
+
+  await dialog.getByRole('radio', { name: 'Sales associate' }).check();
+
+  await expect(dialog.getByRole('status')).toContainText('You will lose access');
+});
+
 test('the last administrator cannot be demoted', async ({
   page,
   dialog,

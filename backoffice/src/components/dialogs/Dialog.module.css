@@ -21,7 +21,7 @@
   position: relative;
   width: min(480px, 100%);
   padding: 24px;
-  border: 1px solid var(--hairline);
+  border: 1px solid var(--control-border);
   border-radius: 24px;
   outline: none;
   background: var(--card);

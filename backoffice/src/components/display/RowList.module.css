@@ -45,3 +45,14 @@
     outline-offset: -4px;
   }
 }
+
+/* Controls that would squeeze the row's text move below it. */
+@container (width < 520px) {
+  .row {
+    flex-wrap: wrap;
+
+    > :first-child {
+      flex-basis: 180px;
+    }
+  }
+}

@@ -19,12 +19,10 @@
 .tonedText {
   display: flex;
   gap: 4px;
+  margin-top: 2px;
   color: var(--tone-foreground);
-  font: var(--font-meta);
-
-  ion-icon {
-    margin-top: 2px;
-  }
+  font: var(--font-tag);
+  font-weight: 500;
 }
 
 .list {

@@ -1,5 +1,6 @@
 .notice {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
   padding: 12px 16px;
@@ -12,7 +13,7 @@
 
 .content {
   display: flex;
-  flex: 1;
+  flex: 1 1 240px;
   gap: 10px;
   overflow-wrap: anywhere;
 

@@ -55,3 +55,14 @@
     grid-template-columns: minmax(0, 5fr) minmax(0, 8fr);
   }
 }
+
+@container (width < 660px) {
+  .actions {
+    flex-basis: 100%;
+    order: 1;
+
+    > * {
+      flex-grow: 1;
+    }
+  }
+}

@@ -4,7 +4,7 @@ import styles from './Table.module.css';
 
 /**
  * A column is `{ header, renderCell, width, variant, hideBelow }`. `variant` is `number`, `center`
- * or `actions`. `hideBelow` is the table width that the column needs: `medium` or `large`.
+ * or `actions`. `hideBelow` is the table width that the column needs: `small`, `medium` or `large`.
  */
 export function Table({ label, columns, rows, getRowKey = (row) => row.id, isStale }) {
   const classNames = columns.map(({ variant, hideBelow }) =>

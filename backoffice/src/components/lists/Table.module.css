@@ -11,8 +11,13 @@
 
 .table {
   width: 100%;
-  min-width: 480px;
+  min-width: 660px;
   border-spacing: 0;
+
+  /* A table that drops columns at every width does not need to scroll. */
+  &:has(.small) {
+    min-width: 0;
+  }
 
   th,
   td {
@@ -84,6 +89,12 @@
 
 @container (width < 700px) {
   .medium {
+    display: none;
+  }
+}
+
+@container (width < 520px) {
+  .small {
     display: none;
   }
 }

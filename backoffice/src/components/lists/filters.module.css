@@ -36,3 +36,10 @@
     max-width: none;
   }
 }
+
+@container (width < 520px) {
+  .bar > :has(> select, > [aria-haspopup]) {
+    flex-basis: 150px;
+    max-width: none;
+  }
+}

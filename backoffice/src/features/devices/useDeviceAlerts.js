@@ -14,7 +14,7 @@ const ALERT_STYLES = {
 export function useDeviceAlerts(device) {
   const { t } = useTranslation();
   const command =
-    device.lastStatusCommand && t(`commands.types.${device.lastStatusCommand.type}.subject`);
+    device.lastStatusCommand && t(`commands.types.${device.lastStatusCommand.type}.name`);
 
   return getDeviceAlerts(device, new Date()).map((name) => ({
     name,

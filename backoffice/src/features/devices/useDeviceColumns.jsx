@@ -23,11 +23,13 @@ export function useDeviceColumns() {
     {
       header: t('devices.fields.contract'),
       width: '14%',
+      hideBelow: 'small',
       renderCell: ({ customerRef }) => <TruncatedText>{customerRef}</TruncatedText>,
     },
     {
       header: t('devices.fields.store'),
       width: '17%',
+      hideBelow: 'small',
       renderCell: ({ storeName }) => <TruncatedText>{storeName}</TruncatedText>,
     },
     {

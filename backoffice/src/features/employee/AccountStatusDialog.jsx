@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/dialogs/FormDialog';
+import { OwnAccessNotice } from './OwnAccessNotice';
 import { updateEmployee } from './updateEmployee';
 
 /** Confirms the change of an account to `status`: `active` or `disabled`. */
@@ -16,6 +17,8 @@ export function AccountStatusDialog({ employee, status, icon, onClose }) {
       successMessageKey={`employee.statusChanges.${status}.success`}
       onSubmit={() => updateEmployee(employee, { status })}
       onClose={onClose}
-    />
+    >
+      <OwnAccessNotice employee={employee} />
+    </FormDialog>
   );
 }

@@ -1,8 +1,10 @@
 import { createOutline } from 'ionicons/icons';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDialog } from '../../components/dialogs/FormDialog';
 import { AssignmentFields } from '../employees/AssignmentFields';
 import { fetchRoleId } from '../roles/roleQueries';
+import { OwnAccessNotice } from './OwnAccessNotice';
 import { updateEmployee } from './updateEmployee';
 
 export function AssignmentDialog({ employee, onClose }) {
@@ -28,6 +30,12 @@ export function AssignmentDialog({ employee, onClose }) {
       onClose={onClose}
     >
       <AssignmentFields />
+      <DemotionNotice employee={employee} />
     </FormDialog>
   );
+}
+
+function DemotionNotice({ employee }) {
+  const roleName = useWatch({ name: 'roleName' });
+  return roleName !== 'admin' && <OwnAccessNotice employee={employee} />;
 }

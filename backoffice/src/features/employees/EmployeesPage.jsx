@@ -25,28 +25,28 @@ export function EmployeesPage() {
   const columns = [
     {
       header: t('common.name'),
-      width: '32%',
+      width: '34%',
       renderCell: (employee) => <EmployeeSummary employee={employee} />,
     },
     {
       header: t('roles.role'),
-      width: '19%',
+      width: '21%',
       renderCell: ({ roleName }) => t(`roles.names.${roleName}`),
     },
     {
       header: t('stores.title'),
-      width: '17%',
+      width: '16%',
       hideBelow: 'large',
       renderCell: ({ stores }) => <StoreNames stores={stores} />,
     },
     {
       header: t('employees.face'),
-      width: '17%',
+      width: '16%',
       renderCell: ({ faceStatus }) => <FaceStatusTag faceStatus={faceStatus} />,
     },
     {
       header: t('common.status'),
-      width: '15%',
+      width: '13%',
       renderCell: ({ status }) => <EmployeeStatusTag status={status} />,
     },
   ];

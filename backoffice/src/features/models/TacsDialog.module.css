@@ -1,7 +1,8 @@
 .scrollArea {
   display: grid;
   gap: 12px;
-  max-height: 50dvh;
+  /* Half of a row shows that the list scrolls. */
+  max-height: min(50dvh, 404px);
   overflow-y: auto;
 }
 

@@ -8,6 +8,12 @@
   grid-template-columns: repeat(2, minmax(0, 1fr));
 }
 
+@container (width < 860px) {
+  .attention {
+    order: -1;
+  }
+}
+
 @container (width >= 860px) {
   .cards {
     grid-template-columns: repeat(4, minmax(0, 1fr));

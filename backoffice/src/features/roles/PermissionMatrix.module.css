@@ -45,13 +45,14 @@
 
 .footer {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
   padding: 16px 20px;
   border-top: 1px solid var(--hairline);
 
   p {
-    flex: 1;
+    flex: 1 1 240px;
     color: var(--text-body);
   }
 }
