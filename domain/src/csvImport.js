@@ -7,6 +7,7 @@ export const IMPORT_ERROR_REASONS = [
   'missing_column', // The header lacks `column`
   'duplicate_column', // The header has `column` twice
   'ambiguous_column', // An IMEI under a header such as "Replacement IMEI"
+  'row_above_header',
   'no_rows',
   'too_many_rows', // More than LIMITS.csvRows
   'unclosed_quote',

@@ -59,5 +59,3 @@ export const test = backOfficeTest.extend({
     });
   },
 });
-
-export { expect };

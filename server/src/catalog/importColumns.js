@@ -39,11 +39,11 @@ export const BLOCKLIST_COLUMNS = [
     headerPattern: /^(not[ea]s?|reason|comments?|motivo|razon|comentarios?|observacion(es)?)$/,
     isOptional: true,
   },
-  // Under any other header that mentions IMEI, an IMEI is neither blocked nor skipped silently:
+  // Under an empty header or another that mentions IMEI, an IMEI is neither blocked nor skipped:
   // "Secondary IMEI" belongs on the list, and "Replacement IMEI" does not.
   {
     name: 'otherImei',
-    headerPattern: /imei/,
+    headerPattern: /imei|^$/,
     isOptional: true,
     isRepeatable: true,
     parseCell: (text) =>

@@ -29,7 +29,10 @@ export function findHeader(bytes, columns) {
       ?.line ?? Infinity;
   const header = candidates.findLast(({ line }) => line < firstDataLine);
 
-  const errors = findHeaderErrors(header, columns);
+  const errors = [
+    ...findRowsAboveHeader(records, header, columns[0]),
+    ...findHeaderErrors(header, columns),
+  ];
   if (errors.length > 0) throw createInvalidRowsError(errors);
   return header;
 }
@@ -65,6 +68,15 @@ function explainMissingHeader(records, columns) {
 
   const { line, missingColumns } = closestRecord;
   return missingColumns.map(({ name }) => ({ line, reason: 'missing_column', column: name }));
+}
+
+/** Such rows would otherwise be skipped as titles. */
+function findRowsAboveHeader(records, header, keyColumn) {
+  const keyIndex = header.cellColumns.indexOf(keyColumn);
+  return records
+    .filter(({ line, delimiter }) => line < header.line && delimiter === header.delimiter)
+    .map(({ line, cells }) => ({ line, reason: 'row_above_header', value: cells[keyIndex] ?? '' }))
+    .filter(({ value }) => LONG_NUMBER.test(value) && !keyColumn.parseCell(value).error);
 }
 
 function findHeaderErrors(header, columns) {

@@ -1,6 +1,8 @@
 import { REPLACEMENT_CHARACTER } from './readRecords.js';
 
 const MAX_REPORTED_VALUE_LENGTH = 60;
+// What people type in the second IMEI column of a phone that has one SIM.
+const NO_VALUE_MARK = /^([-–—]+|n\/?a)$/i;
 const NON_TEXT_CHARACTER = /[\p{Cc}\p{Cs}]/u;
 
 /**
@@ -13,7 +15,9 @@ export function parseRow(texts, { cellColumns }, columns) {
   }
 
   const results = columns.map((column) => {
-    const columnTexts = texts.filter((text, index) => text && cellColumns[index] === column);
+    const columnTexts = texts.filter(
+      (text, index) => cellColumns[index] === column && hasValue(text, column),
+    );
     return { name: column.name, ...parseColumn(columnTexts, column) };
   });
   const fields = Object.fromEntries(results.map(({ name, values }) => [name, values[0]]));
@@ -22,6 +26,10 @@ export function parseRow(texts, { cellColumns }, columns) {
     entries: key.values.map((value) => ({ ...fields, [key.name]: value })),
     errors: results.flatMap(({ errors }) => errors),
   };
+}
+
+function hasValue(text, { isRepeatable }) {
+  return text !== '' && !(isRepeatable && NO_VALUE_MARK.test(text));
 }
 
 function parseColumn(texts, { name, isOptional, parseCell }) {

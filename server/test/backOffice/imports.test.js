@@ -57,6 +57,7 @@ const EQUIVALENT_BLOCKLISTS = {
   'a repeated header': `IMEI\n${FIRST_IMEI}\nIMEI\n${SECOND_IMEI}`,
   'an IMEI2 column': `IMEI,IMEI2\n${FIRST_IMEI},${SECOND_IMEI}`,
   'one of two SIM slots filled': `IMEI (SIM 1);IMEI SIM 2\n${FIRST_IMEI};\n;${SECOND_IMEI}`,
+  'marks for a missing second SIM': `IMEI,IMEI 2\n${FIRST_IMEI},N/A\n${SECOND_IMEI},-`,
   'an IMEI status column': `IMEI,IMEI status\n${FIRST_IMEI},stolen\n${SECOND_IMEI},lost`,
 };
 
@@ -116,6 +117,8 @@ const REFUSED_FILES = [
     'invalid_encoding',
   ],
   ['blocklist', '490154203237518', 1, 'missing_header'],
+  ['blocklist', `IMEI,\n${FIRST_IMEI},${SECOND_IMEI}`, 2, 'ambiguous_column'],
+  ['blocklist', `${FIRST_IMEI}\nIMEI\n${SECOND_IMEI}`, 1, 'row_above_header'],
   ['blocklist', '', 1, 'missing_header'],
   ['blocklist', 'Lista de IMEI\nIMEI\n', 2, 'no_rows'],
   ['blocklist', `IMEI,Motivo,Nota\n${FIRST_IMEI},Robo,Centro`, 1, 'duplicate_column'],
