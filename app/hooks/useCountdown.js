@@ -3,13 +3,13 @@ import { useEffect, useMemo, useReducer } from 'react';
 
 /** The seconds until `deadline`, in epoch milliseconds. Time in the background counts too. */
 export function useCountdown(deadline) {
-  const [, renderAgain] = useReducer((tickCount) => tickCount + 1, 0);
+  const [, forceRender] = useReducer((tickCount) => tickCount + 1, 0);
   const seconds = getSecondsUntil(deadline, Date.now());
   const isRunning = seconds > 0;
 
   useEffect(() => {
     if (!isRunning) return undefined;
-    const timer = setInterval(renderAgain, SECOND_MS);
+    const timer = setInterval(forceRender, SECOND_MS);
     return () => clearInterval(timer);
   }, [isRunning]);
 

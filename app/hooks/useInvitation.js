@@ -24,6 +24,6 @@ export function useInvitation(initialCode = '') {
     invitation: error ? undefined : data,
     error,
     isChecking: isFetching && !data,
-    checkAgain: refetch,
+    recheckCode: refetch,
   };
 }

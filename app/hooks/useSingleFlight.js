@@ -4,7 +4,7 @@ import { useRef } from 'react';
 export function useSingleFlight(callback) {
   const isInFlightRef = useRef(false);
 
-  return async function runOnce(...args) {
+  return async function runCallback(...args) {
     if (isInFlightRef.current) return;
     isInFlightRef.current = true;
     try {

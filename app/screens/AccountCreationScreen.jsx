@@ -61,11 +61,13 @@ export function AccountCreationScreen({ navigation, route }) {
       <Introduction
         icon="person-add-outline"
         title={t('auth.creation.title')}
-        message={t('auth.creation.message', { email })}
+        message={t('auth.creation.message')}
+        value={email}
       />
       <TextField
         label={t('auth.creation.name')}
         error={hasSubmitted && !isNameValid && t('auth.creation.nameRequired')}
+        placeholder={t('auth.creation.namePlaceholder')}
         icon="person-outline"
         value={name}
         onChangeText={setName}

@@ -9,16 +9,18 @@ import {
   Screen,
   TopBar,
 } from '../components/common';
+import { useAccountDeletion } from '../hooks/useAccountDeletion';
 import { useConfirmation } from '../hooks/useConfirmation';
 import { useSession } from '../hooks/useSession';
-import { useSignOut } from '../hooks/useSignOut';
+import { useUnsentDraftCount } from '../hooks/useUnsentDraftCount';
 
 const EFFECT_ICONS = { access: 'log-out-outline', face: 'scan-outline', records: 'albums-outline' };
 
 export function DeletionScreen({ navigation }) {
   const { t } = useTranslation();
   const { user, company } = useSession();
-  const { deletion, unsentDraftCount: count } = useSignOut();
+  const count = useUnsentDraftCount();
+  const deletion = useAccountDeletion();
   const { requestConfirmation, sheetProps } = useConfirmation(deletion);
 
   return (

@@ -31,6 +31,7 @@ export function EmailCodeScreen({ navigation, route }) {
 
   return (
     <Screen
+      keepVisible="result"
       header={<TopBar onBack={navigation.goBack} />}
       footer={
         <Button
@@ -44,7 +45,8 @@ export function EmailCodeScreen({ navigation, route }) {
       <Introduction
         icon="mail-unread-outline"
         title={t('auth.code.title')}
-        message={t('auth.code.message', { email: route.params.email })}
+        message={t('auth.code.message')}
+        value={route.params.email}
       />
       <CodeField
         label={t('auth.code.label')}

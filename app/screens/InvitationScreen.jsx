@@ -3,14 +3,13 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
 import { CodeField } from '../components/auth/CodeField';
+import { InvitationErrorActions } from '../components/auth/InvitationErrorActions';
 import { InvitationPanel, InvitationSkeleton } from '../components/auth/InvitationPanel';
 import { Button, ErrorNotice, Introduction, Screen, TopBar } from '../components/common';
 import { useInvitation } from '../hooks/useInvitation';
 
 // Both have letters and digits, and neither suggests words.
 const KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
-
-const CLOSED_REASONS = ['invitation_expired', 'invitation_revoked'];
 
 /** A second link that arrives while the screen is open starts the form again with its code. */
 export function InvitationScreen({ navigation, route }) {
@@ -20,7 +19,7 @@ export function InvitationScreen({ navigation, route }) {
 
 function InvitationForm({ navigation, linkCode }) {
   const { t } = useTranslation();
-  const { code, changeCode, invitation, error, isChecking, checkAgain } = useInvitation(linkCode);
+  const { code, changeCode, invitation, error, isChecking, recheckCode } = useInvitation(linkCode);
   const fieldRef = useRef(null);
   const isComplete = code.length === CODE_LENGTH;
 
@@ -38,19 +37,12 @@ function InvitationForm({ navigation, linkCode }) {
   }
 
   const footer = error ? (
-    <>
-      <Button label={t('common.retry')} onPress={checkAgain} />
-      {CLOSED_REASONS.includes(error.reason) && (
-        <Button variant="plain" label={t('auth.invitation.useAnotherCode')} onPress={clearCode} />
-      )}
-      {error.reason === 'invitation_used' && (
-        <Button
-          variant="plain"
-          label={t('auth.welcome.signIn.title')}
-          onPress={() => navigation.replace('SignIn')}
-        />
-      )}
-    </>
+    <InvitationErrorActions
+      error={error}
+      onRetry={recheckCode}
+      onClearCode={clearCode}
+      onSignIn={() => navigation.replace('SignIn')}
+    />
   ) : (
     <Button
       label={t('auth.invitation.createAccount')}

@@ -16,7 +16,7 @@ export function PasskeysScreen({ navigation }) {
       <Button
         icon="add"
         label={t('account.passkeys.add')}
-        disabled={!arePasskeysSupported}
+        disabled={!arePasskeysSupported || passkeysQuery.isError}
         loading={addition.isPending}
         onPress={addition.submit}
       />

@@ -53,7 +53,7 @@ export function StoreSelectionScreen({ onClose }) {
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen keepVisible="result" header={header} footer={footer}>
       <Introduction
         icon="storefront-outline"
         title={t('stores.title')}

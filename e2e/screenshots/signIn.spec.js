@@ -45,7 +45,7 @@ test('a valid invitation', async ({ page, server, captureState }) => {
 
 test('refused invitations', async ({ page, context, server, captureState }) => {
   await page.goto('/invite/K7QM4XTD');
-  await captureState('06-invitation-unknown', 'We do not know that code');
+  await captureState('06-invitation-unknown', 'We do not recognize that code');
 
   const { invitationCode } = await inviteEmployee(server, 'associate');
   for (const status of ['expired', 'accepted', 'revoked']) {

@@ -47,18 +47,16 @@ test('choosing a store', async ({ page, server, openApp, scriptPreview, captureS
 test('location failures', async ({ page, server, openApp, scriptPreview, captureState }) => {
   const employee = await createRegularEmployee(server);
   await openApp(employee);
+  const mockFix = { ...buildFix(employee.store), mocked: true };
+  const impreciseFix = { ...buildFix(employee.store, 900), accuracyM: 1500 };
 
   for (const [name, script, expectedText] of [
-    ['05-mock-location', { location: { ...buildFix(employee.store), mocked: true } }, 'simulated'],
-    ['06-permission-denied', { locationState: 'denied' }, 'cannot read your location'],
-    ['07-location-off', { locationState: 'disabled' }, 'Location is turned off'],
-    ['08-approximate', { locationState: 'approximate' }, 'needs your precise location'],
-    [
-      '09-imprecise',
-      { location: { ...buildFix(employee.store, 900), accuracyM: 1500 } },
-      'not precise',
-    ],
-    ['09-timeout', { locationState: 'timeout' }, 'could not find your location'],
+    ['05-mock-location', { location: mockFix }, 'simulated'],
+    ['06-imprecise', { location: impreciseFix }, 'not precise enough'],
+    ['07-permission-denied', { locationState: 'denied' }, 'cannot read your location'],
+    ['08-location-off', { locationState: 'disabled' }, 'Location is turned off'],
+    ['09-approximate', { locationState: 'approximate' }, 'needs your precise location'],
+    ['10-timeout', { locationState: 'timeout' }, 'could not find your location'],
   ]) {
     await scriptPreview(script);
     await pressButton(page, 'Validate presence');
@@ -78,28 +76,28 @@ test('many stores', async ({ page, server, openApp, scriptPreview, captureState 
     LONG_STORE_NAME,
   ]);
   await openApp(employee);
-  await captureState('10-many', 'Coyoacán');
+  await captureState('11-many', 'Coyoacán');
 
   await scriptPreview({ location: buildFix(employee.store, 1_234_500) });
   await pressButton(page, 'Validate presence');
-  await captureState('11-far-long-name', 'You need to be within');
+  await captureState('12-far-long-name', 'You need to be within');
 
   await page.getByRole('radio', { name: 'Galerías Norte' }).click();
   await page.getByRole('searchbox').fill('Polanco');
-  await captureState('12-no-match', 'No store has that name');
+  await captureState('13-no-match', 'No store has that name');
 });
 
 test('no stores', async ({ page, context, server, openApp, captureState }) => {
   await openApp(await createEnrolledAccount(server, 'associate', { storeIds: [] }));
-  await captureState('13-none-assigned', 'You have no store yet');
+  await captureState('14-none-assigned', 'You have no store yet');
 
   await context.setOffline(true);
   await pressButton(page, 'Check again');
-  await captureState('14-offline', 'No connection');
+  await captureState('15-offline', 'No connection');
 });
 
 test('a render error', async ({ page, server, openApp, captureState }) => {
   await page.route('**/stores', (route) => route.fulfill({ json: { stores: [null] } }));
   await openApp(await createEnrolledAccount(server, 'associate'));
-  await captureState('15-render-error', 'Restart Tenlo');
+  await captureState('16-render-error', 'Restart Tenlo');
 });

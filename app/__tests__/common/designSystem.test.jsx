@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { ApiError } from '@tenlo/domain/errors';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
@@ -19,6 +19,9 @@ import { createI18n } from '../../localization/createI18n';
 import { pressHardwareBack } from '../support/renderApp';
 
 const NOTCH_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const DEFAULT_WINDOW = Dimensions.get('window');
+
+beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
 
 function Providers({ children }) {
   return (
@@ -60,10 +63,32 @@ describe('Button', () => {
 describe('Screen', () => {
   const getFooterOffset = () => screen.root.find(({ props }) => props.offset).props.offset;
 
-  test('keeps its content inside the safe area', () => {
-    renderComponent(<Screen />);
+  test('ends scrolling content above the home bar', () => {
+    renderComponent(<Screen testID="content" />);
+
+    const { contentContainerStyle } = screen.getByTestId('content').props;
+
+    expect(StyleSheet.flatten(contentContainerStyle).paddingBottom).toBe(16 + 34);
+  });
+
+  test('keeps its header and footer inside the safe area', () => {
+    renderComponent(<Screen footer={<Button label="Continue" />} />);
 
     expect(screen.root).toHaveStyle({ paddingTop: 47, paddingBottom: 34 });
+  });
+
+  test('scrolls its footer with the content when text at 200% would leave no room', () => {
+    Dimensions.set({ window: { width: 360, height: 640, scale: 2, fontScale: 2 } });
+
+    renderComponent(<Screen testID="content" footer={<Button label="Continue" />} />);
+
+    expect(within(screen.getByTestId('content')).getByRole('button')).toBeOnTheScreen();
+  });
+
+  test('can keep the result under a field above the keyboard', () => {
+    renderComponent(<Screen testID="content" keepVisible="result" />);
+
+    expect(screen.getByTestId('content')).toHaveProp('bottomOffset', 136);
   });
 
   test('lifts its footer by the keyboard height less the home bar', () => {

@@ -11,6 +11,13 @@ export function CurrentStoreRow({ onChange }) {
   const { store, storeSession, isReady } = useSession();
   const { isStacked } = useRowLayout();
 
+  function describeValidation() {
+    if (!isReady) return t('account.store.expired');
+    const time = formatTime(storeSession.expiresAt);
+    // The hour selects the Spanish article: "a la 1:05", "a las 2:05".
+    return t('account.store.validUntil', { time, count: Number.parseInt(time, 10) });
+  }
+
   const changeButton = (
     <TextButton
       label={t('account.store.change')}
@@ -24,11 +31,7 @@ export function CurrentStoreRow({ onChange }) {
       icon="storefront-outline"
       tone={isReady ? 'success' : 'warning'}
       title={store.name}
-      subtitle={
-        isReady
-          ? t('account.store.validUntil', { time: formatTime(storeSession.expiresAt) })
-          : t('account.store.expired')
-      }
+      subtitle={describeValidation()}
       trailing={!isStacked && changeButton}
     >
       {isStacked && <View style={styles.stackedAction}>{changeButton}</View>}

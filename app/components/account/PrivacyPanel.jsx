@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { useFaceRevocation } from '../../hooks/useFaceRevocation';
 import { usePrivacyPolicy } from '../../hooks/usePrivacyPolicy';
 import { useSession } from '../../hooks/useSession';
-import { useSignOut } from '../../hooks/useSignOut';
 import { ConfirmationSheet, ListRow, Panel } from '../common';
 
 /** The actions that work at every access stage. `children` are rows to list before them. */
@@ -12,7 +12,7 @@ export function PrivacyPanel({ children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useSession();
-  const { revocation } = useSignOut();
+  const revocation = useFaceRevocation();
   const openPrivacyPolicy = usePrivacyPolicy();
   const { requestConfirmation, sheetProps } = useConfirmation(revocation);
 

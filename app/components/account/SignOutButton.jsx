@@ -2,13 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSignOut } from '../../hooks/useSignOut';
+import { useUnsentDraftCount } from '../../hooks/useUnsentDraftCount';
 import { Button, ConfirmationSheet } from '../common';
 
 /** Asks first when enrollments are waiting to be sent, or when signing in again is not possible. */
 export function SignOutButton() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { signOut, unsentDraftCount: count } = useSignOut();
+  const signOut = useSignOut();
+  const count = useUnsentDraftCount();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const draftsWarning = {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRowLayout } from '../../hooks/useRowLayout';
 import {
   DetailRow,
   ListRow,
@@ -12,6 +13,8 @@ import {
 
 export function InvitationPanel({ invitation: { companyName, email, roleName } }) {
   const { t } = useTranslation();
+  const { isStacked } = useRowLayout();
+  const tag = <Tag tone="success" icon="checkmark-circle" label={t('auth.invitation.valid')} />;
   useAnnouncement(`${companyName} ${t('auth.invitation.invitedYou')}`);
 
   return (
@@ -21,7 +24,8 @@ export function InvitationPanel({ invitation: { companyName, email, roleName } }
         tone="brand"
         title={companyName}
         subtitle={t('auth.invitation.invitedYou')}
-        trailing={<Tag tone="success" icon="checkmark-circle" label={t('auth.invitation.valid')} />}
+        tag={isStacked && tag}
+        trailing={!isStacked && tag}
       />
       <DetailRow label={t('auth.email')} value={email} />
       <DetailRow label={t('auth.invitation.role')} value={t(`account.roles.${roleName}`)} />

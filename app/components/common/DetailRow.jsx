@@ -1,21 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacingScale } from '../../constants/tokens';
-import { useRowLayout } from '../../hooks/useRowLayout';
 import { Text } from './Text';
 
-/** A label and its value, read as one item. A long value wraps. */
+/** A label and its value, read as one item. A value that needs the width moves under the label. */
 export function DetailRow({ label, value, tabular, color }) {
-  const { isStacked } = useRowLayout();
   return (
-    <View accessible style={[styles.row, !isStacked && styles.sideBySide]}>
-      <Text style={!isStacked && styles.label}>{label}</Text>
-      <Text
-        selectable
-        variant="bodyStrong"
-        color={color}
-        tabular={tabular}
-        style={!isStacked && styles.value}
-      >
+    <View accessible style={styles.row}>
+      <Text>{label}</Text>
+      <Text selectable variant="bodyStrong" color={color} tabular={tabular} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -24,10 +16,12 @@ export function DetailRow({ label, value, tabular, color }) {
 
 const styles = StyleSheet.create({
   row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacingScale.lg,
     paddingHorizontal: sizes.rowPadding,
     paddingVertical: spacingScale.md,
   },
-  sideBySide: { flexDirection: 'row', gap: spacingScale.lg },
-  label: { maxWidth: '50%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  value: { maxWidth: '100%' },
 });

@@ -4,8 +4,15 @@ import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-/** Opens a step or a sheet: a tile, a title and a sentence. */
-export function Introduction({ icon, tone = 'brand', title, titleVariant = 'title', message }) {
+/** Opens a step or a sheet: a tile, a title, a sentence and the `value` that ends the sentence. */
+export function Introduction({
+  icon,
+  tone = 'brand',
+  title,
+  titleVariant = 'title',
+  message,
+  value,
+}) {
   const isShortWindow = useIsShortWindow();
   return (
     <View style={styles.introduction}>
@@ -17,7 +24,12 @@ export function Introduction({ icon, tone = 'brand', title, titleVariant = 'titl
       <Text role="heading" variant={isShortWindow ? 'heading' : titleVariant}>
         {title}
       </Text>
-      {message ? <Text>{message}</Text> : null}
+      {message ? (
+        <View>
+          <Text>{message}</Text>
+          {value ? <Text variant="bodyStrong">{value}</Text> : null}
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -28,9 +28,10 @@ export function Sheet({ visible, onClose, icon, tone, title, message, footer, ch
 
   const safeAreaStyle = { marginTop: insets.top + spacingScale.sm, paddingBottom: insets.bottom };
 
-  // A sheet's field is its last child, and the keyboard shortens the scroll view.
-  function revealField() {
-    if (KeyboardController.isVisible()) scrollRef.current.scrollToEnd({ animated: false });
+  // A sheet's field is its last child. The keyboard shortens the scroll view, and typing can
+  // lengthen the field.
+  function scrollToField() {
+    if (KeyboardController.isVisible()) scrollRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -66,7 +67,8 @@ export function Sheet({ visible, onClose, icon, tone, title, message, footer, ch
             </GestureDetector>
             <ScrollView
               ref={scrollRef}
-              onLayout={revealField}
+              onLayout={scrollToField}
+              onContentSizeChange={scrollToField}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}

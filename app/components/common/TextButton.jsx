@@ -9,7 +9,7 @@ export function TextButton({ label, icon, color = 'brand', disabled, style, ...p
   const labelColor = disabled ? 'hint' : color;
   return (
     <Touchable aria-label={label} disabled={disabled} style={[styles.button, style]} {...props}>
-      <Text variant="label" color={labelColor} style={styles.label}>
+      <Text variant="label" color={labelColor} centered style={styles.label}>
         {label}
       </Text>
       {icon && <Icon name={icon} size={16} color={labelColor} />}

@@ -17,7 +17,8 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 export function Touchable({ role = 'button', onPress, style, ...props }) {
   const pressProgress = useSharedValue(0);
   const handlePress = useSingleFlight(() => onPress());
-  const animateTo = (value) => pressProgress.set(withTiming(value, { duration: motion.pressMs }));
+  const animatePress = (value) =>
+    pressProgress.set(withTiming(value, { duration: motion.pressMs }));
 
   const pressStyle = useAnimatedStyle(() => ({
     opacity: interpolate(pressProgress.get(), [0, 1], [1, 0.8]),
@@ -28,8 +29,8 @@ export function Touchable({ role = 'button', onPress, style, ...props }) {
     <AnimatedPressable
       role={role}
       onPress={handlePress}
-      onPressIn={() => animateTo(1)}
-      onPressOut={() => animateTo(0)}
+      onPressIn={() => animatePress(1)}
+      onPressOut={() => animatePress(0)}
       style={[style, pressStyle]}
       {...props}
     />

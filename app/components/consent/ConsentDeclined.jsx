@@ -8,7 +8,7 @@ import { Button, EmptyView, Screen, TextButton } from '../common';
 export function ConsentDeclined({ onReview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { signOut } = useSignOut();
+  const signOut = useSignOut();
   useHardwareBack(onReview);
   useAnnouncement(t('consent.declined.title'));
 

@@ -1,0 +1,6 @@
+import { useSelector } from 'react-redux';
+import { selectUnsentDraftCount } from '../redux/draftSelectors';
+
+export function useUnsentDraftCount() {
+  return useSelector(selectUnsentDraftCount);
+}
