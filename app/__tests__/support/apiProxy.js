@@ -70,7 +70,7 @@ export async function startApiProxy(targetUrl) {
       };
     },
 
-    /** Lets `handleRequest` decide the fate of each request with the functions that it receives. */
+    /** Lets `handleRequest` decide the outcome of each request with the functions that it receives. */
     interceptRequests: (route, handleRequest) =>
       addInterceptor(route, (request, response) =>
         handleRequest({
