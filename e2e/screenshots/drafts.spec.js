@@ -3,7 +3,12 @@ import { findStore, validateStore } from '@tenlo/dev/testing/accountFactories.js
 import { generateImei } from '@tenlo/dev/testing/deviceFactories.js';
 import { getHeading, openTab, pressButton } from '../support/accountSteps.js';
 import { LONG_CUSTOMER_REF } from '../support/demoInventory.js';
-import { enterImei, saveDraft, signInAtLongNamedStore } from '../support/enrollmentSteps.js';
+import {
+  enterImei,
+  saveDraft,
+  signInAtLongNamedStore,
+  waitUntilEnabled,
+} from '../support/enrollmentSteps.js';
 import { holdRequests } from '../support/preview.js';
 import { test } from '../support/screenshotTest.js';
 
@@ -59,6 +64,7 @@ test('a draft that is entered twice, then reopened', async ({
   const imei = generateImei();
   await saveDraft(page, imei);
   await enterImei(page, imei);
+  await waitUntilEnabled(page, 'Scan another');
   await captureState('09-duplicate', 'Already in your drafts');
 
   await pressButton(page, 'View drafts');

@@ -10,6 +10,7 @@ import {
   getImeiField,
   signInAtLongNamedStore,
   takePhotos,
+  waitUntilEnabled,
 } from '../support/enrollmentSteps.js';
 import { holdRequests } from '../support/preview.js';
 import { test } from '../support/screenshotTest.js';
@@ -61,7 +62,7 @@ test('each reason', async ({ page, server, openApp, captureState }) => {
     ['14-unknown-model', UNKNOWN_MODEL_IMEI],
   ]) {
     await enterImei(page, imei);
-    await page.getByRole('button', { name: 'Scan another' }).waitFor();
+    await waitUntilEnabled(page, 'Scan another');
     await captureState(name);
     await pressButton(page, 'Scan another');
   }
@@ -74,8 +75,8 @@ test('eligibility and photos', async ({ page, openAppAs, captureState }) => {
   await enterImei(page, generateImei());
   await captureState('10-checking');
   await releaseEligibility();
-  await getHeading(page, 'Ready to enroll').waitFor();
-  await captureState('11-eligible');
+  await waitUntilEnabled(page, 'Take photos');
+  await captureState('11-eligible', 'Ready to enroll');
 
   await pressButton(page, 'Take photos');
   await captureState('20-capture-front');
@@ -109,7 +110,6 @@ test('review and upload', async ({ page, openAppAs, captureState }) => {
   await page.getByText('2 of 4 photos sent').waitFor();
   await captureState('32-upload-progress');
   await releaseUpload();
-  await captureState('33-confirmed', 'Enrollment confirmed');
 });
 
 test('offline, with awkward data', async ({ page, context, server, openApp, captureState }) => {
@@ -118,14 +118,15 @@ test('offline, with awkward data', async ({ page, context, server, openApp, capt
   await openTab(page, 'Enroll');
   await context.setOffline(true);
   await enterImei(page, BLOCKLISTED_IMEI);
-  await getHeading(page, 'We will check it later').waitFor();
-  await captureState('40-eligibility-deferred');
+  await waitUntilEnabled(page, 'Take photos');
+  await captureState('40-eligibility-deferred', 'We will check it later');
 
   await completeSteps(page, LONG_CUSTOMER_REF);
+  await waitUntilEnabled(page, 'Submit');
   await captureState('41-review-offline');
   await pressButton(page, 'Submit');
-  await getHeading(page, 'Saved on your phone').waitFor();
-  await captureState('42-saved-offline');
+  await waitUntilEnabled(page, 'Enroll another');
+  await captureState('42-saved-offline', 'Saved on your phone');
 
   await context.setOffline(false);
   await page.getByText('Enrollment rejected').waitFor();
@@ -135,6 +136,7 @@ test('offline, with awkward data', async ({ page, context, server, openApp, capt
   await pressButton(page, 'Correct');
   await captureState('44-correcting-imei', 'Step 1 of 4');
   await enterImei(page, generateImei());
+  await waitUntilEnabled(page, 'Continue');
   await captureState('45-photos-kept', 'Your photos are kept');
 });
 

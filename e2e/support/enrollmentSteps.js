@@ -17,6 +17,11 @@ export const getImeiField = (page) => page.getByRole('textbox', { name: 'IMEI', 
 export const getCustomerRefField = (page) =>
   page.getByRole('textbox', { name: 'Customer reference' });
 
+/** The main button of a step is disabled at first, as a guard against double taps. */
+export function waitUntilEnabled(page, buttonName) {
+  return page.getByRole('button', { name: buttonName, disabled: false }).waitFor();
+}
+
 export async function enterImei(page, imei) {
   await getImeiField(page).fill(imei);
   await pressButton(page, 'Check eligibility');
@@ -52,9 +57,11 @@ export async function saveDraft(page, imei, customerRef) {
   await pressButton(page, 'Enroll another');
 }
 
+export const waitForEnrolledDevice = (page) => getHeading(page, /^Device$/).waitFor();
+
 /** Goes from the detail of a device that was just enrolled to Inventory's Active filter. */
 export async function showActiveDevices(page) {
-  await getHeading(page, /^Device$/).waitFor();
+  await waitForEnrolledDevice(page);
   await pressButton(page, /^Back$/);
   await openTab(page, 'Inventory');
   await selectStatusChip(page, 'Active');

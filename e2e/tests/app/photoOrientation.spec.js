@@ -2,7 +2,11 @@ import { generateImei } from '@tenlo/dev/testing/deviceFactories.js';
 import { PHOTO_KINDS, getPhotoPath } from '@tenlo/domain/devices';
 import sharp from 'sharp';
 import { expect, test } from '../../support/appTest.js';
-import { listDevices, submitEnrollment } from '../../support/enrollmentSteps.js';
+import {
+  listDevices,
+  submitEnrollment,
+  waitForEnrolledDevice,
+} from '../../support/enrollmentSteps.js';
 
 // Four greys, so that each rotation and reflection gives other corners.
 const QUADRANT_GREYS = Buffer.from([0, 80, 160, 240]);
@@ -43,7 +47,7 @@ for (const orientations of [
 
     await submitEnrollment(page, generateImei());
 
-    await page.getByText('Enrollment confirmed').waitFor();
+    await waitForEnrolledDevice(page);
     const [device] = await listDevices(associate);
     for (const [index, kind] of PHOTO_KINDS.entries()) {
       const photo = sharp((await associate.get(getPhotoPath(device.id, kind))).body);
