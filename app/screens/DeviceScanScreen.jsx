@@ -1,6 +1,5 @@
 import { formatImei } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, ErrorNotice, Notice, Screen, Spinner, TopBar } from '../components/common';
 import { ImeiScanner } from '../components/enroll/ImeiScanner';
 import { useCameraPermission } from '../hooks/useCameraPermission';
@@ -27,11 +26,7 @@ export function DeviceScanScreen({ navigation }) {
         )
       }
     >
-      <ImeiScanner
-        onImei={lookup.submit}
-        deniedMessage={t('inventory.scan.denied')}
-        style={styles.scanner}
-      />
+      <ImeiScanner onImei={lookup.submit} deniedMessage={t('inventory.scan.denied')} />
       {showsHint && (
         <Notice
           title={lookup.isPending ? t('inventory.scan.searching') : t('inventory.scan.hint.title')}
@@ -50,7 +45,3 @@ export function DeviceScanScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  scanner: { flex: 1 },
-});

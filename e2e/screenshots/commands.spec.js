@@ -86,11 +86,6 @@ test('a phone that is not connected', async ({ page, openAppAs, captureState }) 
   await openDevice(page, DEMO_DEVICES.notConnected);
   await getCommandButton(page, 'Lock').click();
   await captureState('12-lock-not-connected', 'is not connected yet');
-
-  await holdRequests(page, ISSUE_URL);
-  await pressButton(page, 'Lock phone');
-  await dismissSheet(page);
-  await captureState('18-sending', 'Sending the lock');
 });
 
 test('long texts and a long history', async ({ page, server, openApp, captureState }) => {
@@ -124,4 +119,14 @@ test('long texts and a long history', async ({ page, server, openApp, captureSta
   await captureState('16-long-history');
   await keepScrolledTo(page.getByRole('button', { name: 'Show earlier' }));
   await captureState('17-history-end');
+});
+
+test('a sheet that is closed during its request', async ({ page, openAppAs, captureState }) => {
+  await openAppAs('supervisor');
+  await openDevice(page, DEMO_DEVICES.active);
+  await holdRequests(page, ISSUE_URL);
+  await getCommandButton(page, 'Lock').click();
+  await pressButton(page, 'Lock phone');
+  await dismissSheet(page);
+  await captureState('18-sending', 'Sending the lock');
 });

@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
 import { pressButton } from './accountSteps.js';
 
+function getDeviceRows(page) {
+  return page.getByTestId('device-list').getByRole('button', { name: 'IMEI …' });
+}
+
 export function getDeviceRow(page, { customerRef }) {
-  const customerRefText = page.getByText(customerRef, { exact: true });
-  return page.getByTestId('device-list').getByRole('button').filter({ has: customerRefText });
+  return getDeviceRows(page).filter({ has: page.getByText(customerRef, { exact: true }) });
 }
 
 export function searchInventory(page, text) {
@@ -17,6 +20,8 @@ export function selectStatusChip(page, name) {
 /** Searches first, because the device may not be on the first page. */
 export async function openDevice(page, device) {
   await searchInventory(page, device.customerRef);
+  // The row moves when the debounced search applies, and a click at that time would miss it.
+  await expect(getDeviceRows(page)).toHaveCount(1);
   await getDeviceRow(page, device).click();
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
 }

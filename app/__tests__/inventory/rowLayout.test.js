@@ -3,7 +3,8 @@ import { Dimensions } from 'react-native';
 import { useRowLayout } from '../../hooks/useRowLayout';
 
 test.each([
-  { width: 390, fontScale: 1, expected: { hasTile: true, isStacked: false } },
+  { width: 390, fontScale: 1, expected: { fitsTagColumn: true, hasTile: true } },
+  { width: 360, fontScale: 1, expected: { fitsTagColumn: false, hasTile: true } },
   { width: 320, fontScale: 1, expected: { hasTile: false, isStacked: false } },
   { width: 390, fontScale: 2, expected: { hasTile: false, isStacked: true } },
 ])(

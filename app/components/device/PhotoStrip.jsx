@@ -89,8 +89,8 @@ function Placeholder({ kind }) {
   return (
     <>
       <Icon name={PHOTO_KIND_ICONS[kind]} size={18} color="body" />
-      <Text variant="tag" color="body" centered maxFontSizeMultiplier={1}>
-        {t(`device.photos.kinds.${kind}`)}
+      <Text aria-hidden variant="tag" color="body" centered maxFontSizeMultiplier={1}>
+        {kind === 'imei' ? t('device.imei') : t(`device.photos.kinds.${kind}`)}
       </Text>
     </>
   );
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   dimmed: { opacity: 0.5 },
   frame: {
     flex: 1,
-    paddingHorizontal: spacingScale.xs,
+    gap: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.field,

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useIsFetching } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSubmit } from '../../hooks/useSubmit';
+import { deviceKeys } from '../../services/deviceQueries';
 import { joinSentences } from '../../utils/joinSentences';
 import { Notice, Spinner, TextButton } from '../common';
 
@@ -12,14 +13,14 @@ export function StaleDataNotice({ updatedAt, onRetry, children }) {
   const { formatDateTime } = useFormatters();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const retry = useSubmit({ mutationFn: () => onRetry() });
+  const isRetrying = useIsFetching({ queryKey: deviceKeys.all }) > 0;
 
   const title = isOnline ? t('inventory.stale.unreachable') : t('inventory.stale.offline');
   const message = t('inventory.stale.lastUpdated', { time: formatDateTime(updatedAt) });
-  const action = retry.isPending ? (
+  const action = isRetrying ? (
     <Spinner />
   ) : (
-    <TextButton label={t('common.retry')} onPress={retry.submit} />
+    <TextButton label={t('common.retry')} onPress={onRetry} />
   );
 
   return (

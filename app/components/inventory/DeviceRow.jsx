@@ -53,9 +53,9 @@ function listMarkers({ needsConnection, commandType, commandOutcome }, t) {
 const DeviceRowContent = memo(function DeviceRowContent(props) {
   const { id, name, customerRef, imei, status, onPress } = props;
   const { t } = useTranslation();
-  const { hasTile, isStacked } = useRowLayout();
+  const { fitsTagColumn, hasTile, isStacked } = useRowLayout();
   const hasLongRef = customerRef.length > MAX_INLINE_REF_LENGTH;
-  const hasTagColumn = !isStacked && (hasTile || hasLongRef);
+  const hasTagColumn = fitsTagColumn || (hasLongRef && !isStacked);
   const tag = <StatusTag status={status} />;
 
   // Without an aria-label, a screen reader reads all of the row's text.
