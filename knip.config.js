@@ -11,6 +11,8 @@ export default {
     },
     dev: {
       entry: ['app.config.cjs', 'console/page/main.js'],
+      // Autolinking adds it to the development build.
+      ignoreDependencies: ['expo-dev-client'],
       // Its Expo config extends the app's, whose plugins are the app's dependencies.
       expo: false,
     },
