@@ -35,13 +35,13 @@ export const PRIVACY_POLICY = {
     },
   },
   es: {
-    title: 'Aviso de privacidad',
+    title: 'Política de privacidad',
     versionLabel: 'Versión',
     introduction:
       'Tu empresa usa Tenlo para registrar y administrar los teléfonos que financia, y es la responsable de los datos que se describen aquí. Tenlo no tiene publicidad, analítica ni rastreo.',
     sections: {
       'Tu cuenta': [
-        'Guardamos tu nombre, correo, rol, permisos, tiendas, idioma y tema; las claves públicas de tus llaves de acceso; un identificador codificado de cada instalación de la app donde tienes sesión; y cada decisión de consentimiento con su fecha, idioma y versión del aviso.',
+        'Guardamos tu nombre, correo, rol, permisos, tiendas, idioma y tema; las claves públicas de tus llaves de acceso; un identificador codificado de cada instalación de la app donde tienes sesión; y cada decisión de consentimiento con su fecha, idioma y versión de la política.',
       ],
       'Tu rostro': [
         'Tu rostro solo se usa para comprobar que eres tú y proteger el acceso. El consentimiento es voluntario, pero sin él no puedes usar la app.',

@@ -22,7 +22,7 @@ test('serves the privacy policy in the requested language', async () => {
 test("serves the privacy policy in the browser's language by default", async () => {
   assert.match(
     await readPage('/privacy', { 'accept-language': 'es-MX,es;q=0.9' }),
-    /<h1>Aviso de privacidad</,
+    /<h1>Política de privacidad</,
   );
 });
 

@@ -26,5 +26,5 @@ test('treats a null invitationCode and name as absent', async () => {
 test('serves a page in the language of a tag that has a region', async () => {
   const { body } = await employee.get('/privacy?locale=es-MX');
 
-  assert.match(body.toString(), /Aviso de privacidad/);
+  assert.match(body.toString(), /Política de privacidad/);
 });
