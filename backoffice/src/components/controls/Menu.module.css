@@ -4,7 +4,7 @@
   max-height: var(--radix-dropdown-menu-content-available-height);
   padding: 6px;
   overflow-y: auto;
-  border: 1px solid var(--hairline);
+  border: 1px solid var(--control-border);
   border-radius: var(--radius-box);
   outline: none;
   background: var(--card);

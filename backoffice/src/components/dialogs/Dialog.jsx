@@ -54,7 +54,8 @@ export function DialogActions({ children }) {
 
 /** A write can remove or disable the opener. The dialog or page around it then takes the focus. */
 function restoreFocus(openerElement) {
-  const isFocusable = openerElement.isConnected && !openerElement.disabled;
-  const container = [...document.querySelectorAll('main, [role=dialog]')].at(-1);
-  (isFocusable ? openerElement : container).focus({ preventScroll: true });
+  openerElement.focus();
+  if (document.activeElement !== document.body) return;
+  const containers = [...document.querySelectorAll('main, [role=dialog]')];
+  containers.at(-1).focus({ preventScroll: true });
 }

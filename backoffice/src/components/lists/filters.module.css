@@ -23,7 +23,7 @@
   gap: 8px;
   width: 304px;
   padding: 10px;
-  border: 1px solid var(--hairline);
+  border: 1px solid var(--control-border);
   border-radius: var(--radius-box);
   background: var(--card);
   box-shadow: var(--shadow-overlay);

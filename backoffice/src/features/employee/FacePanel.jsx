@@ -13,6 +13,7 @@ import { FaceStatusTag } from '../employees/employeeDisplay';
 const OPERATIONS = {
   approval: { route: 'face-approval', icon: scanOutline, tone: 'brand', variant: 'primary' },
   rejection: { route: 'face-reset', icon: closeCircleOutline, tone: 'danger' },
+  withdrawal: { route: 'face-reset', icon: closeCircleOutline, tone: 'danger' },
   reset: { route: 'face-reset', icon: refreshOutline, tone: 'danger' },
 };
 
@@ -56,8 +57,9 @@ export function FacePanel({ employee, openDialog }) {
 
 function getOperationNames({ faceStatus, waitingInstallationCount }) {
   if (faceStatus === 'enrolled') return ['reset'];
+  if (faceStatus === 'approved') return ['withdrawal'];
   if (waitingInstallationCount === 1) return ['approval', 'rejection'];
-  return waitingInstallationCount > 1 || faceStatus === 'approved' ? ['rejection'] : [];
+  return waitingInstallationCount > 1 ? ['rejection'] : [];
 }
 
 function FaceDialog({ employee, operationName, onClose }) {
