@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-const SHORT_HEIGHT = 640;
+const SHORT_HEIGHT = 700;
 const VERY_SHORT_HEIGHT = 480;
 
 function useScaledHeight() {
