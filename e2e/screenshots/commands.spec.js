@@ -64,7 +64,8 @@ test('sheets and outcomes', async ({ page, server, openAppAs, captureState }) =>
   await dismissSheet(page);
 
   await getCommandButton(page, 'Message').click();
-  await captureState('09-message-sheet', 'Send a message');
+  await expect(page.getByRole('textbox')).toBeFocused();
+  await captureState('09-message-sheet');
   await dismissSheet(page);
 
   await getCommandButton(page, 'Release').click();

@@ -42,7 +42,7 @@ test('list, filters and search', async ({ page, server, openAppAs, captureState 
   await searchInventory(page, '');
   await holdRequests(page, NEXT_PAGE_URL);
   await keepScrolledTo(page.getByRole('progressbar'));
-  await captureState('07-loading-more');
+  await captureState('07-loading-more', DEMO_DEVICES.lastOnPage.customerRef);
 });
 
 test('scan to find', async ({ page, openAppAs, scriptPreview, server, captureState }) => {

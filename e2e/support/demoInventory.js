@@ -13,6 +13,7 @@ export const DEMO_DEVICES = {
   enrolling: { customerRef: 'CR-204476' },
   released: { customerRef: 'CR-204462' },
   notConnected: { customerRef: 'CR-204448' },
+  lastOnPage: { customerRef: 'CR-203482' },
 };
 
 /** A device that `seedDemoData` adds to the first store and that passes `predicate`. */

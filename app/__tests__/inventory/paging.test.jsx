@@ -27,6 +27,20 @@ test('appends the next page at the end of the list', async () => {
   await waitFor(() => expect(getList().props.data).toHaveLength(60));
 });
 
+test('does not request a next page at the end of the skeleton', async () => {
+  const phone = await createSignedInPhone();
+  createDevices(phone, 60);
+  const releaseResponses = phone.proxy.holdResponses(LIST_ROUTE);
+  await renderApp(phone);
+
+  fireEvent(getList(), 'endReached');
+  releaseResponses();
+
+  await waitForStoredCache(phone);
+  const requests = phone.proxy.getRequests(LIST_ROUTE);
+  expect(requests.filter(({ url }) => url.includes('cursor='))).toEqual([]);
+});
+
 test('retries a page that failed to load', async () => {
   const { proxy } = await openTwoPageInventory();
   const restoreRequests = proxy.dropRequests(LIST_ROUTE);

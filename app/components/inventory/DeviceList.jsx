@@ -65,7 +65,8 @@ export function DeviceList({ inventory, searchText, header, emptyView }) {
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
       ListFooterComponent={expectsMoreRows ? footer : null}
-      onEndReached={loadMore}
+      // FlatList also reports the end of an empty list, before the first page has arrived.
+      onEndReached={devices.length > 0 ? loadMore : null}
       onEndReachedThreshold={1}
       refreshControl={<PullToRefresh onRefresh={refreshList} />}
       windowSize={WINDOW_SIZE}
