@@ -1,4 +1,5 @@
 import { buildImei } from '@tenlo/dev/demo/demoCompanies.js';
+import { SECOND_MS } from '@tenlo/domain/durations';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, FlatList } from 'react-native';
 import { expectText, fillField, pressButton, pressControl } from '../support/interactions';
@@ -35,7 +36,7 @@ test('sends one request for a burst of keystrokes', async () => {
 
   jest.useFakeTimers();
   for (const text of ['n', 'no', 'nok', 'nokia']) fireEvent.changeText(field, text);
-  act(() => jest.runOnlyPendingTimers());
+  act(() => jest.advanceTimersByTime(SECOND_MS));
   jest.useRealTimers();
 
   await expectText('No matches');
