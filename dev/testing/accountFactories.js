@@ -76,11 +76,25 @@ export function giveConsent(employee) {
   return requireSuccess(employee.post('/consents', { dataConsent: true, faceConsent: true }));
 }
 
-/** A new employee with an enrolled face, at the `store_selection` stage. */
-export async function createEnrolledAccount(server, role, options) {
+export function enrollFace(employee) {
+  return employee.post('/face/enroll', { frames: SAMPLE_FRAMES });
+}
+
+export function verifyFace(employee, frames = SAMPLE_FRAMES) {
+  return employee.post('/face/verify', { frames });
+}
+
+/** A new employee who has consented, at the `face_enrollment` stage. */
+export async function createConsentedAccount(server, role, options) {
   const employee = await createAccount(server, role, options);
   await giveConsent(employee);
-  await requireSuccess(employee.post('/face/enroll', { frames: SAMPLE_FRAMES }));
+  return employee;
+}
+
+/** A new employee with an enrolled face, at the `store_selection` stage. */
+export async function createEnrolledAccount(server, role, options) {
+  const employee = await createConsentedAccount(server, role, options);
+  await requireSuccess(enrollFace(employee));
   return employee;
 }
 
@@ -109,6 +123,6 @@ export async function signInAs(
 
 /** Passes the face check and validates the store again, after the clock has moved. */
 export async function renewAccess(employee) {
-  await requireSuccess(employee.post('/face/verify', { frames: SAMPLE_FRAMES }));
+  await requireSuccess(verifyFace(employee));
   await validateStore(employee, employee.store);
 }

@@ -37,7 +37,8 @@ export function createHttpClient(baseUrl, { token, headers: defaultHeaders, http
 /** For set-up steps: returns the body of a 2xx response and throws on any other. */
 export async function requireSuccess(pendingResponse) {
   const { status, body } = await pendingResponse;
-  if (status >= 300)
+  if (status >= 300) {
     throw new Error(`Expected a 2xx status, received ${status}: ${JSON.stringify(body)}`);
+  }
   return body;
 }

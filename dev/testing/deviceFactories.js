@@ -12,6 +12,10 @@ export function generateImei(tac) {
   return buildImei(lastSerialNumber, tac);
 }
 
+export function readEligibility(employee, imei) {
+  return requireSuccess(employee.post('/eligibility', { imei }));
+}
+
 export function buildDraft(employee, fields) {
   return {
     draftId: randomUUID(),

@@ -48,8 +48,9 @@ export function assertCommandAllowed(device, type) {
   if (isStatusCommand(type) && command?.state === 'pending') {
     throw new ApiError('command_pending', `A ${command.type} command is pending`, { command });
   }
-  if (!canReceiveCommand(device.status, type))
+  if (!canReceiveCommand(device.status, type)) {
     throw createTransitionError(device, `${type} a device`);
+  }
 }
 
 /** Throws unless a request that repeats an Idempotency-Key has the body that created `command`. */
@@ -65,9 +66,7 @@ export function assertCancellable(command) {
     throw new ApiError(
       'invalid_transition',
       `Cannot cancel a command with state ${command.state}`,
-      {
-        command,
-      },
+      { command },
     );
   }
 }

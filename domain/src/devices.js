@@ -28,7 +28,7 @@ export function buildActivationPayload({ serverUrl, imei, activationCode }) {
   return JSON.stringify({ serverUrl, imei, activationCode });
 }
 
-/** A new activation code detaches a connected phone, so it needs the same right as a release. */
+/** A new activation code detaches a connected phone, so it needs the release permission. */
 export function getActivationPermission(device) {
   return device.connectedAt ? 'release' : 'enroll';
 }
@@ -48,10 +48,7 @@ export function assertSameDraft(device, draft) {
     throw new ApiError(
       'draft_conflict',
       `draftId ${draft.draftId} was used with another ${field}`,
-      {
-        deviceId: device.id,
-        deviceStatus: device.status,
-      },
+      { deviceId: device.id, deviceStatus: device.status },
     );
   }
 }

@@ -20,7 +20,7 @@ export function getExpiry(start, lifetimeMs) {
   return new Date(new Date(start).getTime() + lifetimeMs);
 }
 
-/** A null `expiresAt` counts as expired: the thing that it limits was never granted. */
+/** A null `expiresAt` counts as expired, as for a session that was never opened. */
 export function hasExpired(expiresAt, now) {
   return !expiresAt || new Date(expiresAt) <= now;
 }

@@ -11,7 +11,7 @@ export const DEFAULT_ROLE_PERMISSIONS = {
 
 export const ROLE_NAMES = Object.keys(DEFAULT_ROLE_PERMISSIONS);
 
-/** `overrides` maps a permission to true (granted) or false (denied), whatever the role says. */
+/** `overrides` maps a permission to true (granted) or false (denied), regardless of the role. */
 export function resolvePermissions(rolePermissions, overrides) {
   return PERMISSIONS.filter(
     (permission) => overrides[permission] ?? rolePermissions.includes(permission),

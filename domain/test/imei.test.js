@@ -67,7 +67,7 @@ test('parses every formatted IMEI back to itself', () => {
   );
 });
 
-test('never cuts an IMEI out of a longer number', () => {
+test('never extracts an IMEI from a longer number', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^\d{16,40}$/), (digits) => {
       assert.equal(parseImei(digits).imei, undefined);

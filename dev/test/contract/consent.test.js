@@ -5,16 +5,15 @@ import {
   advanceClock,
   createAccount,
   createEnrolledAccount,
+  enrollFace,
   giveConsent,
   signIn,
 } from '../../testing/accountFactories.js';
 import { assertError } from '../../testing/responses.js';
-import { SAMPLE_FRAMES } from '../../testing/sampleJpeg.js';
 import { describeContract } from './describeContract.js';
 
 const declineFaceUse = (employee) =>
   employee.post('/consents', { dataConsent: true, faceConsent: false });
-const enrollFace = (employee) => employee.post('/face/enroll', { frames: SAMPLE_FRAMES });
 
 describeContract('consent, profile and deletion', (server) => {
   async function signInAndConsent({ email, installationId }) {

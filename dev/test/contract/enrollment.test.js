@@ -66,8 +66,9 @@ describeContract('enrollment', (server) => {
   test('keeps a device enrolling until it has every kind of photo', async () => {
     const device = await startEnrollment(employee);
 
-    for (const kind of ['front', 'back', 'imei', 'front'])
+    for (const kind of ['front', 'back', 'imei', 'front']) {
       await uploadPhoto(employee, device, kind);
+    }
 
     assert.equal((await readDevice(employee, device)).status, 'enrolling');
   });

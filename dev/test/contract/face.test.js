@@ -4,15 +4,14 @@ import { HOUR_MS, MINUTE_MS } from '@tenlo/domain/durations';
 import {
   advanceClock,
   createEnrolledAccount,
+  enrollFace,
   giveConsent,
   scriptFaceResult,
   signIn,
+  verifyFace,
 } from '../../testing/accountFactories.js';
 import { assertError } from '../../testing/responses.js';
-import { SAMPLE_FRAMES } from '../../testing/sampleJpeg.js';
 import { describeContract } from './describeContract.js';
-
-const verifyFace = (employee, frames = SAMPLE_FRAMES) => employee.post('/face/verify', { frames });
 
 describeContract('face checks', (server) => {
   beforeEach(() => scriptFaceResult(server, 'pass'));
@@ -33,11 +32,7 @@ describeContract('face checks', (server) => {
   test('refuses a second enrollment', async () => {
     const employee = await createEnrolledAccount(server, 'associate');
 
-    assertError(
-      await employee.post('/face/enroll', { frames: SAMPLE_FRAMES }),
-      409,
-      'face_already_enrolled',
-    );
+    assertError(await enrollFace(employee), 409, 'face_already_enrolled');
   });
 
   test('requires a face check from a second sign-in', async () => {
@@ -104,7 +99,7 @@ describeContract('face checks', (server) => {
     const employee = await signIn(server, lockedEmployee);
     await giveConsent(employee);
 
-    assertError(await employee.post('/face/enroll', { frames: SAMPLE_FRAMES }), 423, 'face_locked');
+    assertError(await enrollFace(employee), 423, 'face_locked');
   });
 
   test('refuses frames that are not JPEGs', async () => {

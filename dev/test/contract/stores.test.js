@@ -7,9 +7,9 @@ import {
   findStore,
   signInAs,
   validateStore,
+  verifyFace,
 } from '../../testing/accountFactories.js';
 import { assertError } from '../../testing/responses.js';
-import { SAMPLE_FRAMES } from '../../testing/sampleJpeg.js';
 import { describeContract } from './describeContract.js';
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_319;
@@ -95,7 +95,7 @@ describeContract('stores and presence', (server) => {
   test('requires a new session after 12 hours', async () => {
     const employee = await signInAs(server, 'associate');
     await advanceClock(server, 12 * HOUR_MS);
-    await employee.post('/face/verify', { frames: SAMPLE_FRAMES });
+    await verifyFace(employee);
 
     assertError(await employee.get('/devices'), 428, 'store_session_required');
   });

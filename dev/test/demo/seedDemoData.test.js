@@ -57,7 +57,7 @@ for (const condition of DEVICE_CONDITIONS) {
   });
 }
 
-test("the back office's overview has account and catalogue work waiting", async () => {
+test("the back office's overview counts pending account and catalogue items", async () => {
   const { body } = await administrator.get('/overview?timeZone=UTC');
 
   assert.equal(body.faceApprovalCount, 1);

@@ -114,7 +114,7 @@ test('an offline phone leaves a lock pending', async (t) => {
   assert.equal((await readDevice(administrator, device)).lastStatusCommand.state, 'pending');
 });
 
-test('a phone that comes back online applies the lock that waited', async (t) => {
+test('a phone that comes back online applies the pending lock', async (t) => {
   const { device, phone } = await connectNewPhone(t);
   phone.setOnline(false);
   await issueCommand(administrator, device, 'lock');
@@ -130,12 +130,12 @@ test('a phone that restarts with a lock that the server never recorded unlocks',
   phone.stop();
   const onChange = t.mock.fn();
 
-  const restarted = startSimulatedPhone(
+  const restartedPhone = startSimulatedPhone(
     { ...phone.getState(), status: 'locked' },
     { serverUrl: server.url, onChange },
   );
-  t.after(restarted.stop);
+  t.after(restartedPhone.stop);
 
   await waitUntil(() => onChange.mock.callCount() > 0);
-  assert.equal(restarted.getState().status, 'active');
+  assert.equal(restartedPhone.getState().status, 'active');
 });

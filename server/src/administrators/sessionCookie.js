@@ -9,8 +9,9 @@ export function registerCookieSupport(scope) {
 
 export function readSessionCookie(request) {
   const token = request.cookies[SESSION_COOKIE_NAME];
-  if (!token)
+  if (!token) {
     throw new ApiError('unauthenticated', `The request has no ${SESSION_COOKIE_NAME} cookie`);
+  }
   return token;
 }
 

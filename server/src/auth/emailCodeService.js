@@ -29,8 +29,9 @@ export async function requestEmailCode(context, { email, invitationCode, locale 
 
   const recipient =
     invitation?.email === email ? invitation : await findUserByEmail(database, email);
-  if (recipient)
+  if (recipient) {
     mailer.send(buildSignInCodeEmail({ email, locale: locale ?? recipient.locale }, code));
+  }
 }
 
 export async function signInWithEmailCode(context, input, clientAddress) {

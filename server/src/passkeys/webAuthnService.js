@@ -121,7 +121,8 @@ async function requireVerified(pendingVerification) {
   const verification = await pendingVerification.catch((error) => {
     throw new ApiError('passkey_invalid', `credential is invalid: ${error.message}`);
   });
-  if (!verification.verified)
+  if (!verification.verified) {
     throw new ApiError('passkey_invalid', 'credential has a wrong signature');
+  }
   return verification;
 }

@@ -19,8 +19,9 @@ export async function uploadPhoto(context, actor, { deviceId, kind, bytes }) {
   const images = await renderPhoto(bytes);
 
   const updated = await changeDevice(context, actor, deviceId, async (transaction, device, now) => {
-    if (device.status === 'rejected')
+    if (device.status === 'rejected') {
       throw createTransitionError(device, 'add a photo to a device');
+    }
     if (device.status !== 'enrolling') return device;
 
     await context.photoStorage.writePhoto({ deviceId, kind, size: 'thumbnail' }, images.thumbnail);

@@ -43,9 +43,7 @@ async function lockCounter({ clock, config }, transaction, limit, key) {
     throw new ApiError(
       'rate_limited',
       `Reached the limit of ${limit.maxEventCount} ${limit.name}`,
-      {
-        retryAfter: getSecondsUntil(firstExpiry, now),
-      },
+      { retryAfter: getSecondsUntil(firstExpiry, now) },
     );
   }
   return { increment: () => insertRateLimitEvent(transaction, keyHash, getExpiry(now, WINDOW_MS)) };

@@ -52,8 +52,9 @@ async function changeConsent(
 
     await writeConsent(transaction, actor, { user: actor, consent }, now);
     // A token that has passed a face check, however long ago, is on the employee's own phone.
-    if (isRevocation && actor.faceCheckExpiresAt)
+    if (isRevocation && actor.faceCheckExpiresAt) {
       await updateTrustedInstallation(transaction, actor);
+    }
 
     const access = buildAccess(await loadActor(transaction, actor.tokenHash, now), now);
     if (isRevocation || alwaysSignOut) await deleteUserTokens(transaction, actor.userId);

@@ -3,15 +3,15 @@ import { beforeEach, test } from 'node:test';
 import { startDevServer } from '@tenlo/dev/server/startDevServer.js';
 import { SCRIPTED_TEMPLATE } from '@tenlo/dev/standIns/createFakeFaceVerifier.js';
 import {
-  createAccount,
+  createConsentedAccount,
   createEnrolledAccount,
-  giveConsent,
+  enrollFace,
   scriptFaceResult,
   signIn,
+  verifyFace,
 } from '@tenlo/dev/testing/accountFactories.js';
 import { createHttpClient } from '@tenlo/dev/testing/createHttpClient.js';
 import { assertError, countStatuses, sendConcurrently } from '@tenlo/dev/testing/responses.js';
-import { SAMPLE_FRAMES } from '@tenlo/dev/testing/sampleJpeg.js';
 import { ApiError } from '@tenlo/domain/errors';
 import { setUpServer } from '../support/setUpServer.js';
 
@@ -19,15 +19,6 @@ const server = await setUpServer();
 const { config, faceVerifier } = server.context;
 
 beforeEach(() => scriptFaceResult(server, 'pass'));
-
-const verifyFace = (employee) => employee.post('/face/verify', { frames: SAMPLE_FRAMES });
-const enrollFace = (employee) => employee.post('/face/enroll', { frames: SAMPLE_FRAMES });
-
-async function createConsentingEmployee() {
-  const employee = await createAccount(server, 'associate');
-  await giveConsent(employee);
-  return employee;
-}
 
 test('runs only five of 20 concurrent failing checks', async () => {
   const employee = await createEnrolledAccount(server, 'associate');
@@ -85,7 +76,7 @@ test('counts no attempt when inference times out', async (t) => {
 });
 
 test('accepts one of several concurrent enrollments', async () => {
-  const employee = await createConsentingEmployee();
+  const employee = await createConsentedAccount(server, 'associate');
 
   const responses = await sendConcurrently(3, () => enrollFace(employee));
 
@@ -93,7 +84,7 @@ test('accepts one of several concurrent enrollments', async () => {
 });
 
 test('stores no template when consent is revoked during inference', async (t) => {
-  const employee = await createConsentingEmployee();
+  const employee = await createConsentedAccount(server, 'associate');
   t.mock.method(faceVerifier, 'enroll', async () => {
     await employee.delete('/me/face');
     return { result: 'pass', score: 1, template: SCRIPTED_TEMPLATE };

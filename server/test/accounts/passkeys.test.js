@@ -12,6 +12,7 @@ import { createAuthenticator } from '@tenlo/dev/testing/createAuthenticator.js';
 import { createHttpClient, requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
 import { MINUTE_MS } from '@tenlo/domain/durations';
+import { addAppPasskey } from '../support/passkeyFactories.js';
 import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
@@ -39,11 +40,7 @@ async function buildSignIn(authenticator) {
 
 async function createEmployeeWithPasskey() {
   const employee = await createEnrolledAccount(server, 'associate', { locale: 'en' });
-  const authenticator = createAuthenticator(server.url);
-  const { challengeId, options } = await requireSuccess(employee.post('/me/passkeys/options'));
-  const credential = authenticator.createCredential(options);
-  const passkey = await requireSuccess(employee.post('/me/passkeys', { challengeId, credential }));
-  return { employee, authenticator, passkey };
+  return { employee, ...(await addAppPasskey(server, employee)) };
 }
 
 test('signs in with the passkey that created the account', async () => {

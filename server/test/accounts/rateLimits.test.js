@@ -59,7 +59,7 @@ test('refuses a new, correct email code after five wrong ones', async () => {
   assert.equal(response.headers['retry-after'], String(response.body.retryAfter));
 });
 
-test('forgets wrong email codes after 15 minutes', async () => {
+test('resets the count of wrong email codes after 15 minutes', async () => {
   const { email } = await createAccount(server, 'associate');
   await sendConcurrently(5, () => verifyCode(email, '000000'));
   await advanceClock(server, 15 * MINUTE_MS);

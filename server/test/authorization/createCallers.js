@@ -1,7 +1,7 @@
 import {
   createAccount,
+  createConsentedAccount,
   createEnrolledAccount,
-  giveConsent,
   signIn,
   signInAs,
 } from '@tenlo/dev/testing/accountFactories.js';
@@ -13,7 +13,7 @@ import { createCookieClient } from '../support/createCookieClient.js';
 const ALLOWED = null;
 const READY = { signed_in: ALLOWED, face_checked: ALLOWED, store_validated: ALLOWED };
 
-const stopAtStage = (reason) => ({
+const buildStageReasons = (reason) => ({
   signed_in: ALLOWED,
   face_checked: reason,
   store_validated: reason,
@@ -24,8 +24,7 @@ const stopAtStage = (reason) => ({
  * the error that each access level gives, or null when it passes; the default is `unauthenticated`.
  */
 export async function createCallers(server, { employee, administrator, device }) {
-  const consentingEmployee = await createAccount(server, 'admin');
-  await giveConsent(consentingEmployee);
+  const consentedEmployee = await createConsentedAccount(server, 'admin');
   const { deviceToken } = await connectPhone(server, employee, device);
   const supervisor = await signInAs(server, 'supervisor');
   const supervisorRole = await findRole(administrator, 'supervisor');
@@ -49,14 +48,22 @@ export async function createCallers(server, { employee, administrator, device })
   return [
     ['no credential', createBearerClient(undefined), {}],
     ['an unknown token', createBearerClient('unknown'), {}],
-    ['the consent stage', await createAccount(server, 'admin'), stopAtStage('consent_required')],
-    ['the face_enrollment stage', consentingEmployee, stopAtStage('face_check_required')],
+    [
+      'the consent stage',
+      await createAccount(server, 'admin'),
+      buildStageReasons('consent_required'),
+    ],
+    ['the face_enrollment stage', consentedEmployee, buildStageReasons('face_check_required')],
     [
       'the face_approval stage',
-      await signIn(server, { email: consentingEmployee.email }),
-      stopAtStage('face_approval_required'),
+      await signIn(server, { email: consentedEmployee.email }),
+      buildStageReasons('face_approval_required'),
     ],
-    ['the face_check stage', await signIn(server, employee), stopAtStage('face_check_required')],
+    [
+      'the face_check stage',
+      await signIn(server, employee),
+      buildStageReasons('face_check_required'),
+    ],
     [
       'the store_selection stage',
       await createEnrolledAccount(server, 'admin'),

@@ -59,9 +59,11 @@ for (const route of backOfficeRoutes.filter(({ schema }) => schema.params)) {
   });
 }
 
-for (const route of backOfficeRoutes.filter(
+const backOfficeListRoutes = backOfficeRoutes.filter(
   ({ method, schema }) => method === 'GET' && !schema.params,
-)) {
+);
+
+for (const route of backOfficeListRoutes) {
   test(`${route.name} returns nothing of another company`, async () => {
     const {
       device,

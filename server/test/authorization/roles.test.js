@@ -40,9 +40,11 @@ for (const [role, expectedTypes] of Object.entries(DENIED_COMMAND_TYPES)) {
   });
 }
 
-for (const route of routes.filter(
+const deviceWriteRoutes = routes.filter(
   ({ method, access }) => access === 'store_validated' && method !== 'GET',
-)) {
+);
+
+for (const route of deviceWriteRoutes) {
   test(`${route.name} refuses an employee with no permissions`, async () => {
     const employee = await signInAs(server, 'associate');
     await fixture.administrator.patch(`/employees/${employee.user.id}`, {

@@ -5,14 +5,9 @@ import { advanceClock } from '@tenlo/dev/testing/accountFactories.js';
 import { signInToNewCompany } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { enrollDevice, issueCommand } from '@tenlo/dev/testing/deviceFactories.js';
 import { HOUR_MS } from '@tenlo/domain/durations';
+import { readField, readList } from '../support/backOfficeRequests.js';
+import { addStore, createCompany, createCompanyWithEmployee } from '../support/companyFactories.js';
 import { setUpServer } from '../support/setUpServer.js';
-import {
-  addStore,
-  createCompany,
-  createCompanyWithEmployee,
-  readField,
-  readList,
-} from './support.js';
 
 const server = await setUpServer();
 

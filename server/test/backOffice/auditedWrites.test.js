@@ -5,12 +5,14 @@ import { generateEmail } from '@tenlo/dev/testing/accountFactories.js';
 import { generateImei } from '@tenlo/dev/testing/deviceFactories.js';
 import { createUnapprovedEmployee } from '@tenlo/dev/testing/stageFactories.js';
 import { getTac } from '@tenlo/domain/imei';
+import { readBody } from '../support/backOfficeRequests.js';
+import { STORE_FIELDS } from '../support/companyFactories.js';
 import { createCookieClient } from '../support/createCookieClient.js';
 import { createRouteFixture } from '../support/createRouteFixture.js';
 import { listRoutes } from '../support/listRoutes.js';
+import { addBackOfficePasskey } from '../support/passkeyFactories.js';
 import { buildValidInput, sendRouteRequest } from '../support/routeRequests.js';
 import { setUpServer } from '../support/setUpServer.js';
-import { STORE_FIELDS, addPasskey, readBody } from './support.js';
 
 const server = await setUpServer();
 const routes = await listRoutes(server.context);
@@ -40,8 +42,8 @@ const INPUT_BUILDERS = {
   },
 
   async 'DELETE /admin/api/employees/:id/passkeys/:passkeyId'(input, { administrator }) {
-    await addPasskey(server, administrator);
-    await addPasskey(server, administrator);
+    await addBackOfficePasskey(server, administrator);
+    await addBackOfficePasskey(server, administrator);
     const { id, backOfficePasskeys } = await readBody(
       administrator,
       `/employees/${administrator.user.id}`,

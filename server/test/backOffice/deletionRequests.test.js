@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readEmails, requestEmailCode } from '@tenlo/dev/testing/accountFactories.js';
 import { openBackOffice } from '@tenlo/dev/testing/backOfficeFactories.js';
-import { createAuthenticator } from '@tenlo/dev/testing/createAuthenticator.js';
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import {
   enrollDevice,
@@ -11,17 +10,18 @@ import {
   readDevice,
 } from '@tenlo/dev/testing/deviceFactories.js';
 import { assertError, sendConcurrently } from '@tenlo/dev/testing/responses.js';
-import { setUpServer } from '../support/setUpServer.js';
+import { readField, readList, updateEmployee } from '../support/backOfficeRequests.js';
 import {
   addEmployee,
-  addPasskey,
   createCompany,
   createCompanyWithEmployee,
-  readField,
-  readList,
+} from '../support/companyFactories.js';
+import {
+  addAppPasskey,
+  addBackOfficePasskey,
   requestSetupToken,
-  updateEmployee,
-} from './support.js';
+} from '../support/passkeyFactories.js';
+import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
 
@@ -31,12 +31,6 @@ const fileRequest = (employee) => requireSuccess(employee.post('/me/deletion'));
 
 function completeRequest(administrator, { id }) {
   return requireSuccess(administrator.post(`/deletion-requests/${id}/complete`));
-}
-
-async function addAppPasskey(employee) {
-  const { challengeId, options } = await requireSuccess(employee.post('/me/passkeys/options'));
-  const credential = createAuthenticator(server.url).createCredential(options);
-  await requireSuccess(employee.post('/me/passkeys', { challengeId, credential }));
 }
 
 async function listTablesContaining(text) {
@@ -83,8 +77,8 @@ test("keeps only the history among an erased administrator's rows", async () => 
   const { administrator, employee } = await createCompanyWithEmployee(server, {
     roleName: 'admin',
   });
-  await addAppPasskey(employee);
-  await addPasskey(server, await openBackOffice(server, employee.email));
+  await addAppPasskey(server, employee);
+  await addBackOfficePasskey(server, await openBackOffice(server, employee.email));
   await requestSetupToken(administrator, employee);
 
   await completeRequest(administrator, await fileRequest(employee));

@@ -10,17 +10,15 @@ import {
 } from '@tenlo/dev/testing/deviceFactories.js';
 import { assertError, countStatuses, sendConcurrently } from '@tenlo/dev/testing/responses.js';
 import { formatImei } from '@tenlo/domain/imei';
-import { holdLongPoll } from '../support/holdLongPoll.js';
-import { setUpServer } from '../support/setUpServer.js';
+import { readField, readLastAuditEvent, updateEmployee } from '../support/backOfficeRequests.js';
 import {
   addEmployee,
   addStore,
   createCompany,
   createCompanyWithEmployee,
-  readField,
-  readLastAuditEvent,
-  updateEmployee,
-} from './support.js';
+} from '../support/companyFactories.js';
+import { holdLongPoll } from '../support/holdLongPoll.js';
+import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
 
@@ -87,10 +85,17 @@ test('finds a device by its corrected customer reference only', async () => {
 
   assert.deepEqual(await readDeviceIds(administrator, { q: 'cr-2' }), [device.id]);
   assert.deepEqual(await readDeviceIds(administrator, { q: 'cr-1' }), []);
+});
+
+test('audits a corrected customer reference', async () => {
+  const { administrator, device } = await createCompanyWithDevice({ customerRef: 'CR-1' });
+
+  await administrator.patch(`/devices/${device.id}`, { customerRef: 'CR-2' });
+
   assert.deepEqual((await readLastAuditEvent(administrator)).details, { from: 'CR-1', to: 'CR-2' });
 });
 
-test("moves a device out of its first store's reach", async () => {
+test('assigns a moved device to its new store only', async () => {
   const { administrator, employee, device } = await createCompanyWithDevice();
   await enrollDevice(employee);
   const { id: storeId } = await addStore(administrator, { name: 'Norte' });
@@ -99,6 +104,15 @@ test("moves a device out of its first store's reach", async () => {
 
   assertError(await employee.get(`/devices/${device.id}`), 404, 'not_found');
   assert.deepEqual(await readDeviceIds(administrator, { storeId }), [device.id]);
+});
+
+test('audits both stores of a moved device', async () => {
+  const { administrator, employee, device } = await createCompanyWithDevice();
+  await enrollDevice(employee);
+  const { id: storeId } = await addStore(administrator, { name: 'Norte' });
+
+  await administrator.patch(`/devices/${device.id}`, { storeId });
+
   assert.deepEqual((await readLastAuditEvent(administrator)).details, {
     from: 'Centro',
     to: 'Norte',
@@ -123,12 +137,19 @@ test('does not correct a device that is still enrolling', async () => {
   assertError(response, 422, 'invalid_transition');
 });
 
-test('releases without delivery and audits the reason', async () => {
+test('releases a device without delivery', async () => {
   const { administrator, device } = await createCompanyWithDevice();
 
   const { body } = await releaseWithoutDelivery(administrator, device);
 
   assert.equal(body.status, 'released');
+});
+
+test('audits the reason for a release without delivery', async () => {
+  const { administrator, device } = await createCompanyWithDevice();
+
+  await releaseWithoutDelivery(administrator, device);
+
   assert.deepEqual(await readLastAuditEvent(administrator), {
     action: 'device.released_without_delivery',
     userName: 'Ana Ruiz',

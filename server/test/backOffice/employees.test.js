@@ -5,18 +5,20 @@ import { findRole, signInToNewCompany } from '@tenlo/dev/testing/backOfficeFacto
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { enrollDevice } from '@tenlo/dev/testing/deviceFactories.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
-import { readAuditActions } from '../support/readAuditActions.js';
-import { setUpServer } from '../support/setUpServer.js';
+import {
+  readBody,
+  readField,
+  readLastAuditEvent,
+  updateEmployee,
+} from '../support/backOfficeRequests.js';
 import {
   addEmployee,
   addStore,
   createCompany,
   createCompanyWithEmployee,
-  readBody,
-  readField,
-  readLastAuditEvent,
-  updateEmployee,
-} from './support.js';
+} from '../support/companyFactories.js';
+import { readAuditActions } from '../support/readAuditActions.js';
+import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
 
@@ -26,8 +28,9 @@ function lockDevice(employee, device) {
 
 test('lists employees by name, ignoring case and accents', async () => {
   const administrator = await createCompany(server);
-  for (const name of ['Zoe Paz', 'Álvaro Gil', 'beto Luna'])
+  for (const name of ['Zoe Paz', 'Álvaro Gil', 'beto Luna']) {
     await addEmployee(server, administrator, { name });
+  }
 
   const names = await readField(administrator, '/employees', 'name');
 
@@ -72,13 +75,21 @@ test('applies a denied override on the next request', async () => {
   assertError(await lockDevice(employee, device), 403, 'permission_denied');
 });
 
-test('applies and audits a new role', async () => {
+test('applies a new role on the next request', async () => {
   const { administrator, employee } = await createCompanyWithEmployee(server);
   const { id: roleId } = await findRole(administrator, 'associate');
 
   await updateEmployee(administrator, employee, { roleId });
 
   assert.deepEqual((await readBody(employee, '/me')).permissions, ['enroll', 'message']);
+});
+
+test('audits a new role', async () => {
+  const { administrator, employee } = await createCompanyWithEmployee(server);
+  const { id: roleId } = await findRole(administrator, 'associate');
+
+  await updateEmployee(administrator, employee, { roleId });
+
   assert.deepEqual(await readLastAuditEvent(administrator), {
     action: 'user.role_changed',
     userName: 'Ana Ruiz',
@@ -86,7 +97,7 @@ test('applies and audits a new role', async () => {
   });
 });
 
-test("applies and audits a change to a role's permissions", async () => {
+test("applies a change to a role's permissions on the next request", async () => {
   const { administrator, employee } = await createCompanyWithEmployee(server);
 
   await administrator.patch(`/roles/${employee.user.roleId}`, {
@@ -94,6 +105,15 @@ test("applies and audits a change to a role's permissions", async () => {
   });
 
   assert.deepEqual((await readBody(employee, '/me')).permissions, ['enroll', 'message', 'release']);
+});
+
+test('audits the permissions added to and removed from a role', async () => {
+  const { administrator, employee } = await createCompanyWithEmployee(server);
+
+  await administrator.patch(`/roles/${employee.user.roleId}`, {
+    permissions: ['release', 'enroll', 'message', 'enroll'],
+  });
+
   assert.deepEqual((await readLastAuditEvent(administrator)).details, {
     added: ['release'],
     removed: ['lock', 'unlock'],
@@ -107,6 +127,14 @@ test('ends the StoreSession at a store that is no longer assigned', async () => 
   await updateEmployee(administrator, employee, { storeIds: [store.id] });
 
   assertError(await employee.get('/devices'), 428, 'store_session_required');
+});
+
+test('audits the stores added to and removed from an employee', async () => {
+  const { administrator, employee } = await createCompanyWithEmployee(server);
+  const store = await addStore(administrator, { name: 'Norte' });
+
+  await updateEmployee(administrator, employee, { storeIds: [store.id] });
+
   assert.deepEqual((await readLastAuditEvent(administrator)).details, {
     added: ['Norte'],
     removed: ['Centro'],

@@ -3,14 +3,13 @@ import { test } from 'node:test';
 import { signInToNewCompany } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { enrollDevice, startEnrollment } from '@tenlo/dev/testing/deviceFactories.js';
 import { readInBatches } from '../../src/csv/readInBatches.js';
-import { setUpServer } from '../support/setUpServer.js';
+import { readExport, readLastAuditEvent } from '../support/backOfficeRequests.js';
 import {
   STORE_FIELDS,
   createCompany,
   createCompanyWithEmployee,
-  readExport,
-  readLastAuditEvent,
-} from './support.js';
+} from '../support/companyFactories.js';
+import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
 
@@ -38,7 +37,7 @@ test('exports an IMEI and a formula so that a spreadsheet shows them as text', a
   );
 });
 
-test('keeps a quote from ending the text of a cell', async () => {
+test('escapes a quote in a cell', async () => {
   const { administrator, employee } = await createCompanyWithEmployee(server);
   await enrollDevice(employee, { customerRef: '"&NOW()&"' });
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import {
   advanceClock,
   createAccount,
+  enrollFace,
   giveConsent,
   signIn,
   signInAs,
@@ -10,15 +11,14 @@ import {
 import { createSetupLink, signInAdministrator } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
-import { SAMPLE_FRAMES } from '@tenlo/dev/testing/sampleJpeg.js';
 import { createUnapprovedEmployee } from '@tenlo/dev/testing/stageFactories.js';
 import { LIFETIMES_MS } from '@tenlo/domain/durations';
+import { readBody, updateEmployee } from '../support/backOfficeRequests.js';
 import { setUpServer } from '../support/setUpServer.js';
-import { readBody, updateEmployee } from './support.js';
 
 const server = await setUpServer();
 
-const createWaitingEmployee = () => createUnapprovedEmployee(server, 'associate');
+const createUnapprovedAssociate = () => createUnapprovedEmployee(server, 'associate');
 
 async function readFaceStatus({ user }) {
   const administrator = await signInAdministrator(server);
@@ -56,13 +56,13 @@ test('asks for no approval on the phone that created the account', async () => {
 });
 
 test('shows a pending approval while another phone waits', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
 
   assert.equal(await readFaceStatus(employee), 'approval_pending');
 });
 
 test('withdraws the pending approval when that phone signs out', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
 
   await employee.delete('/auth/session');
 
@@ -70,19 +70,16 @@ test('withdraws the pending approval when that phone signs out', async () => {
 });
 
 test('lets an approved employee enroll', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
 
   const { body } = await approveFace(employee);
 
   assert.equal(body.faceStatus, 'approved');
-  assert.equal(
-    (await employee.post('/face/enroll', { frames: SAMPLE_FRAMES })).body.result,
-    'pass',
-  );
+  assert.equal((await enrollFace(employee)).body.result, 'pass');
 });
 
 test('does not extend an approval to another installation', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
   await requireSuccess(approveFace(employee));
 
   const otherInstallation = await signIn(server, { email: employee.email });
@@ -91,7 +88,7 @@ test('does not extend an approval to another installation', async () => {
 });
 
 test('keeps an approval when the same installation signs in again', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
   await requireSuccess(approveFace(employee));
 
   const newSignIn = await signIn(server, employee);
@@ -100,7 +97,7 @@ test('keeps an approval when the same installation signs in again', async () => 
 });
 
 test('refuses to approve while two installations wait', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
   await signIn(server, { email: employee.email });
 
   const response = await approveFace(employee);
@@ -116,7 +113,7 @@ test('refuses to approve while no installation waits', async () => {
 });
 
 test('withdraws an approval when consent is revoked', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
   await requireSuccess(approveFace(employee));
 
   await requireSuccess(employee.delete('/me/face'));
@@ -126,7 +123,7 @@ test('withdraws an approval when consent is revoked', async () => {
 });
 
 test('withdraws an approval when the employee is disabled', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
   await requireSuccess(approveFace(employee));
 
   const { body } = await updateEmployee(await signInAdministrator(server), employee, {
@@ -169,7 +166,7 @@ test('makes an administrator whom the operator created wait for approval in the 
 });
 
 test('asks again when an approval is not used within 24 hours', async () => {
-  const employee = await createWaitingEmployee();
+  const employee = await createUnapprovedAssociate();
   await requireSuccess(approveFace(employee));
 
   await advanceClock(server, LIFETIMES_MS.faceApproval);

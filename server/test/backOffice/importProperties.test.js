@@ -6,8 +6,8 @@ import { assertError } from '@tenlo/dev/testing/responses.js';
 import { IMPORT_ERROR_REASONS } from '@tenlo/domain/csvImport';
 import { stringify } from 'csv-stringify/sync';
 import fc from 'fast-check';
+import { importCsv, readField } from '../support/backOfficeRequests.js';
 import { setUpServer } from '../support/setUpServer.js';
-import { importCsv, readField } from './support.js';
 
 const server = await setUpServer();
 

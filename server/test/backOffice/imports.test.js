@@ -4,8 +4,14 @@ import { buildImei } from '@tenlo/dev/demo/demoCompanies.js';
 import { signInToNewCompany } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
 import { LIMITS } from '@tenlo/domain/limits';
+import {
+  importCsv,
+  readBody,
+  readField,
+  readLastAuditEvent,
+  readList,
+} from '../support/backOfficeRequests.js';
 import { setUpServer } from '../support/setUpServer.js';
-import { importCsv, readBody, readField, readLastAuditEvent, readList } from './support.js';
 
 const server = await setUpServer();
 

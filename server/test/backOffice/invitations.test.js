@@ -5,15 +5,10 @@ import { openBackOffice } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { createHttpClient, requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { assertError, countStatuses, sendConcurrently } from '@tenlo/dev/testing/responses.js';
 import { LIFETIMES_MS } from '@tenlo/domain/durations';
+import { readBody, readField } from '../support/backOfficeRequests.js';
+import { createCompany, readInvitationCode, sendInvitation } from '../support/companyFactories.js';
 import { readAuditActions } from '../support/readAuditActions.js';
 import { setUpServer } from '../support/setUpServer.js';
-import {
-  createCompany,
-  readBody,
-  readField,
-  readInvitationCode,
-  sendInvitation,
-} from './support.js';
 
 const server = await setUpServer();
 
@@ -24,11 +19,9 @@ async function createInvitation() {
   return { administrator, invitation: { ...invitation, invitationCode } };
 }
 
-async function sendInvitationWithSmtpDown(administrator) {
-  const { context } = server;
-  const { mailer } = context;
-  context.mailer = { ...mailer, send: async () => false };
-  return requireSuccess(sendInvitation(administrator).finally(() => (context.mailer = mailer)));
+function sendInvitationWithSmtpDown(t, administrator) {
+  t.mock.method(server.context.mailer, 'send', async () => false, { times: 1 });
+  return requireSuccess(sendInvitation(administrator));
 }
 
 const redeemCode = (code) => createHttpClient(server.url).post('/invitations/redeem', { code });
@@ -41,6 +34,13 @@ test('emails a code that creates an account with the role and stores', async () 
   const { user } = await signIn(server, { ...invitation, name: 'Lucía Ortega' });
 
   assert.deepEqual([user.roleName, user.storeIds], ['supervisor', [administrator.store.id]]);
+});
+
+test('lists an invitation as accepted once it has created an account', async () => {
+  const { administrator, invitation } = await createInvitation();
+
+  await signIn(server, { ...invitation, name: 'Lucía Ortega' });
+
   assert.deepEqual(await readField(administrator, '/invitations', 'status'), ['accepted']);
 });
 
@@ -106,22 +106,29 @@ test("refuses another company's store", async () => {
   assertError(response, 404, 'not_found');
 });
 
-test('shows an invitation whose email failed as undelivered', async () => {
+test('shows an invitation whose email failed as undelivered', async (t) => {
   const { administrator } = await createInvitation();
 
-  const { id, deliveredAt } = await sendInvitationWithSmtpDown(administrator);
+  const { id, deliveredAt } = await sendInvitationWithSmtpDown(t, administrator);
 
   assert.equal(deliveredAt, null);
   assert.deepEqual(
     await readField(administrator, '/invitations', 'id', { status: 'undelivered' }),
     [id],
   );
+});
+
+test('counts an undelivered invitation in the overview', async (t) => {
+  const { administrator } = await createInvitation();
+
+  await sendInvitationWithSmtpDown(t, administrator);
+
   assert.equal((await readBody(administrator, '/overview')).undeliveredInvitationCount, 1);
 });
 
-test('delivers an undelivered invitation when it is resent', async () => {
+test('delivers an undelivered invitation when it is resent', async (t) => {
   const administrator = await createCompany(server);
-  const invitation = await sendInvitationWithSmtpDown(administrator);
+  const invitation = await sendInvitationWithSmtpDown(t, administrator);
 
   const { deliveredAt } = await requireSuccess(resendInvitation(administrator, invitation));
 
@@ -160,7 +167,7 @@ test('renews an expired invitation when it is resent', async () => {
   assert.equal(body.status, 'pending');
 });
 
-test('stops the code of a revoked invitation', async () => {
+test('invalidates the code of a revoked invitation', async () => {
   const { administrator, invitation } = await createInvitation();
 
   await revokeInvitation(administrator, invitation);

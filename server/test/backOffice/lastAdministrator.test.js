@@ -3,8 +3,10 @@ import { test } from 'node:test';
 import { signIn } from '@tenlo/dev/testing/accountFactories.js';
 import { findRole, signInToNewCompany } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { assertError, countStatuses } from '@tenlo/dev/testing/responses.js';
+import { readBody, updateEmployee } from '../support/backOfficeRequests.js';
+import { addSecondAdministrator } from '../support/companyFactories.js';
+import { addBackOfficePasskey } from '../support/passkeyFactories.js';
 import { setUpServer } from '../support/setUpServer.js';
-import { addPasskey, addSecondAdministrator, readBody, updateEmployee } from './support.js';
 
 const server = await setUpServer();
 
@@ -50,7 +52,7 @@ test('keeps one of two administrators who disable their accounts concurrently', 
 
 test('refuses to leave only administrators who have no passkey', async () => {
   const administrator = await signInToNewCompany(server);
-  await addPasskey(server, administrator);
+  await addBackOfficePasskey(server, administrator);
   await addSecondAdministrator(server, administrator);
 
   const response = await updateEmployee(administrator, administrator, { status: 'disabled' });
@@ -60,7 +62,7 @@ test('refuses to leave only administrators who have no passkey', async () => {
 
 test("refuses to remove the company's last back-office passkey", async () => {
   const administrator = await signInToNewCompany(server);
-  await addPasskey(server, administrator);
+  await addBackOfficePasskey(server, administrator);
   const employeePath = `/employees/${administrator.user.id}`;
   const { backOfficePasskeys } = await readBody(administrator, employeePath);
 
@@ -71,7 +73,7 @@ test("refuses to remove the company's last back-office passkey", async () => {
   assertError(response, 409, 'last_administrator');
 });
 
-test("honours the last administrator's own deletion request", async () => {
+test("accepts the last administrator's own deletion request", async () => {
   const administrator = await signInToNewCompany(server);
   const employee = await signIn(server, { email: administrator.email });
 

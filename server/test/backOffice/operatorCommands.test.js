@@ -13,8 +13,9 @@ import {
   signInToNewCompany,
 } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
+import { readField, updateEmployee } from '../support/backOfficeRequests.js';
+import { completeSetup } from '../support/passkeyFactories.js';
 import { setUpServer } from '../support/setUpServer.js';
-import { completeSetup, readField, updateEmployee } from './support.js';
 
 const server = await setUpServer();
 

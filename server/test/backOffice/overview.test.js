@@ -12,15 +12,14 @@ import {
 } from '@tenlo/dev/testing/deviceFactories.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
 import { DAY_MS, LIFETIMES_MS } from '@tenlo/domain/durations';
-import { setUpServer } from '../support/setUpServer.js';
+import { readBody, readField } from '../support/backOfficeRequests.js';
 import {
   addStore,
   createCompany,
   createCompanyWithEmployee,
-  readBody,
-  readField,
   sendInvitation,
-} from './support.js';
+} from '../support/companyFactories.js';
+import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
 
@@ -128,6 +127,7 @@ for (const timeZone of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
   test(`counts a completed enrollment on its calendar day in ${timeZone}`, async () => {
     const { administrator, employee, device } = await createCompanyWithPhone();
     await startEnrollment(employee);
+    // The Swedish locale formats a date as YYYY-MM-DD.
     const date = new Date(device.enrolledAt).toLocaleDateString('sv', { timeZone });
 
     const { enrollments } = await readOverview(administrator, timeZone);

@@ -8,20 +8,24 @@ import {
   signInAdministrator,
   signInToNewCompany,
 } from '@tenlo/dev/testing/backOfficeFactories.js';
-import { createAuthenticator } from '@tenlo/dev/testing/createAuthenticator.js';
 import { createHttpClient, requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
 import { HOUR_MS } from '@tenlo/domain/durations';
+import { readBody, updateEmployee } from '../support/backOfficeRequests.js';
+import { STORE_FIELDS } from '../support/companyFactories.js';
+import { addAppPasskey, addBackOfficePasskey } from '../support/passkeyFactories.js';
 import { setUpServer } from '../support/setUpServer.js';
-import { STORE_FIELDS, addPasskey, readBody, updateEmployee } from './support.js';
 
 const server = await setUpServer();
 
-const visitor = createBackOfficeClient(server);
+const anonymousClient = createBackOfficeClient(server);
 
 async function signInWithPasskey(authenticator) {
-  const { challengeId, options } = await requireSuccess(visitor.post('/session/options'));
-  return visitor.post('/session', { challengeId, credential: authenticator.getAssertion(options) });
+  const { challengeId, options } = await requireSuccess(anonymousClient.post('/session/options'));
+  return anonymousClient.post('/session', {
+    challengeId,
+    credential: authenticator.getAssertion(options),
+  });
 }
 
 async function removePasskey(administrator, { user }) {
@@ -33,7 +37,7 @@ async function removePasskey(administrator, { user }) {
 
 test('signs in with a back-office passkey and sets an HttpOnly, SameSite cookie', async () => {
   const administrator = await signInAdministrator(server);
-  const authenticator = await addPasskey(server, administrator);
+  const authenticator = await addBackOfficePasskey(server, administrator);
 
   const { body, headers } = await signInWithPasskey(authenticator);
 
@@ -42,7 +46,7 @@ test('signs in with a back-office passkey and sets an HttpOnly, SameSite cookie'
 });
 
 test('marks the cookie Secure when the public address is https', async (t) => {
-  const authenticator = await addPasskey(server, await signInAdministrator(server));
+  const authenticator = await addBackOfficePasskey(server, await signInAdministrator(server));
   const { config } = server.context;
   config.publicUrl = 'https://localhost';
   t.after(() => (config.publicUrl = server.url));
@@ -54,16 +58,13 @@ test('marks the cookie Secure when the public address is https', async (t) => {
 
 test("refuses an administrator's app passkey", async () => {
   const employee = await signInAs(server, 'admin');
-  const authenticator = createAuthenticator(server.url);
-  const { challengeId, options } = await requireSuccess(employee.post('/me/passkeys/options'));
-  const credential = authenticator.createCredential(options);
-  await requireSuccess(employee.post('/me/passkeys', { challengeId, credential }));
+  const { authenticator } = await addAppPasskey(server, employee);
 
   assertError(await signInWithPasskey(authenticator), 401, 'passkey_invalid');
 });
 
 test('refuses a back-office passkey in the app', async () => {
-  const authenticator = await addPasskey(server, await signInAdministrator(server));
+  const authenticator = await addBackOfficePasskey(server, await signInAdministrator(server));
   const app = createHttpClient(server.url);
   const { challengeId, options } = await requireSuccess(app.post('/auth/passkey/options'));
   const credential = authenticator.getAssertion(options);
@@ -79,40 +80,58 @@ test('refuses a back-office passkey in the app', async () => {
 
 test('refuses the passkey of a disabled administrator', async () => {
   const owner = await signInAdministrator(server);
-  const authenticator = await addPasskey(server, owner);
+  const authenticator = await addBackOfficePasskey(server, owner);
 
   await updateEmployee(await signInAdministrator(server), owner, { status: 'disabled' });
 
   assertError(await signInWithPasskey(authenticator), 403, 'account_disabled');
 });
 
-test('ends the session of a demoted administrator and refuses a new one', async () => {
+test('ends the session of a demoted administrator', async () => {
   const owner = await signInAdministrator(server);
-  const authenticator = await addPasskey(server, owner);
   const { id: roleId } = await findRole(owner, 'supervisor');
 
   await updateEmployee(await signInAdministrator(server), owner, { roleId });
 
   assertError(await owner.get('/session'), 401, 'unauthenticated');
+});
+
+test('refuses the passkey of a demoted administrator', async () => {
+  const owner = await signInAdministrator(server);
+  const authenticator = await addBackOfficePasskey(server, owner);
+  const { id: roleId } = await findRole(owner, 'supervisor');
+
+  await updateEmployee(await signInAdministrator(server), owner, { roleId });
+
   assertError(await signInWithPasskey(authenticator), 403, 'permission_denied');
 });
 
-test("ends a removed passkey and its owner's sessions", async () => {
+test("ends the sessions of a removed passkey's owner", async () => {
   const owner = await signInAdministrator(server);
-  const authenticator = await addPasskey(server, owner);
+  await addBackOfficePasskey(server, owner);
   const administrator = await signInAdministrator(server);
-  await addPasskey(server, administrator);
+  await addBackOfficePasskey(server, administrator);
 
   await removePasskey(administrator, owner);
 
   assertError(await owner.get('/session'), 401, 'unauthenticated');
+});
+
+test('refuses a removed passkey', async () => {
+  const owner = await signInAdministrator(server);
+  const authenticator = await addBackOfficePasskey(server, owner);
+  const administrator = await signInAdministrator(server);
+  await addBackOfficePasskey(server, administrator);
+
+  await removePasskey(administrator, owner);
+
   assertError(await signInWithPasskey(authenticator), 401, 'passkey_invalid');
 });
 
 test('keeps the session in which an administrator removes one of their own passkeys', async () => {
   const administrator = await signInAdministrator(server);
-  await addPasskey(server, administrator);
-  await addPasskey(server, administrator);
+  await addBackOfficePasskey(server, administrator);
+  await addBackOfficePasskey(server, administrator);
 
   await removePasskey(administrator, administrator);
 

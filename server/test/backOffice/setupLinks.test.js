@@ -16,24 +16,23 @@ import { createAuthenticator } from '@tenlo/dev/testing/createAuthenticator.js';
 import { requireSuccess } from '@tenlo/dev/testing/createHttpClient.js';
 import { assertError, countStatuses, sendConcurrently } from '@tenlo/dev/testing/responses.js';
 import { DAY_MS } from '@tenlo/domain/durations';
-import { setUpServer } from '../support/setUpServer.js';
+import { readBody, updateEmployee } from '../support/backOfficeRequests.js';
 import {
   buildRegistration,
   completeSetup,
-  readBody,
   requestSetupToken,
-  updateEmployee,
-} from './support.js';
+} from '../support/passkeyFactories.js';
+import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
 
-const visitor = createBackOfficeClient(server);
+const anonymousClient = createBackOfficeClient(server);
 
 test('describes the owner of a setup link without consuming it', async () => {
   const { token, email } = await createSetupLink(server);
-  await visitor.post('/setup/lookup', { token });
+  await anonymousClient.post('/setup/lookup', { token });
 
-  const { body } = await visitor.post('/setup/lookup', { token });
+  const { body } = await anonymousClient.post('/setup/lookup', { token });
 
   assert.deepEqual(body, { companyName: 'Móvil Norte', name: 'Ana Ruiz', email, locale: 'es' });
 });
@@ -50,7 +49,9 @@ test('accepts one of several concurrent uses of a link', async () => {
   const { token } = await createSetupLink(server);
   const registrations = await sendConcurrently(4, () => buildRegistration(server, token));
 
-  const responses = await Promise.all(registrations.map((body) => visitor.post('/setup', body)));
+  const responses = await Promise.all(
+    registrations.map((body) => anonymousClient.post('/setup', body)),
+  );
 
   assert.deepEqual(countStatuses(responses), { 200: 1, 410: 3 });
 });
@@ -61,7 +62,7 @@ test('keeps the link after a registration from another origin fails', async () =
   const response = await completeSetup(server, token, createAuthenticator('https://example.com'));
 
   assertError(response, 401, 'passkey_invalid');
-  assert.equal((await visitor.post('/setup/lookup', { token })).status, 200);
+  assert.equal((await anonymousClient.post('/setup/lookup', { token })).status, 200);
 });
 
 test('refuses a link after 24 hours', async () => {
@@ -69,7 +70,7 @@ test('refuses a link after 24 hours', async () => {
 
   await advanceClock(server, DAY_MS);
 
-  assertError(await visitor.post('/setup/options', { token }), 410, 'setup_link_invalid');
+  assertError(await anonymousClient.post('/setup/options', { token }), 410, 'setup_link_invalid');
 });
 
 test('replaces a link with a newer one', async () => {
@@ -78,7 +79,7 @@ test('replaces a link with a newer one', async () => {
 
   await requestSetupToken(administrator, administrator);
 
-  assertError(await visitor.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
+  assertError(await anonymousClient.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
 });
 
 test('does not restore the link of an administrator who is disabled and enabled again', async () => {
@@ -89,7 +90,7 @@ test('does not restore the link of an administrator who is disabled and enabled 
 
   await requireSuccess(updateEmployee(administrator, owner, { status: 'active' }));
 
-  assertError(await visitor.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
+  assertError(await anonymousClient.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
 });
 
 test('ends a link when the administrator who created it is disabled', async () => {
@@ -99,7 +100,7 @@ test('ends a link when the administrator who created it is disabled', async () =
 
   await requireSuccess(updateEmployee(owner, creator, { status: 'disabled' }));
 
-  assertError(await visitor.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
+  assertError(await anonymousClient.post('/setup/lookup', { token }), 410, 'setup_link_invalid');
 });
 
 test('emails the owner of a link when its passkey is registered', async () => {
@@ -125,7 +126,7 @@ test("uses a user handle that differs from the app passkey's", async () => {
   const token = await requestSetupToken(await signInAdministrator(server), employee);
   const appCeremony = await requireSuccess(employee.post('/me/passkeys/options'));
 
-  const { options } = await requireSuccess(visitor.post('/setup/options', { token }));
+  const { options } = await requireSuccess(anonymousClient.post('/setup/options', { token }));
 
   assert.notEqual(options.user.id, appCeremony.options.user.id);
 });

@@ -3,16 +3,15 @@ import { test } from 'node:test';
 import { signInToNewCompany } from '@tenlo/dev/testing/backOfficeFactories.js';
 import { connectPhone, enrollDevice } from '@tenlo/dev/testing/deviceFactories.js';
 import { assertError, sendConcurrently } from '@tenlo/dev/testing/responses.js';
-import { readAuditActions } from '../support/readAuditActions.js';
-import { setUpServer } from '../support/setUpServer.js';
+import { readField, readList } from '../support/backOfficeRequests.js';
 import {
   STORE_FIELDS,
   addStore,
   createCompany,
   createCompanyWithEmployee,
-  readField,
-  readList,
-} from './support.js';
+} from '../support/companyFactories.js';
+import { readAuditActions } from '../support/readAuditActions.js';
+import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();
 

@@ -25,7 +25,7 @@ const TOP_LEFT_CORNERS = {
   8: 'northeast',
 };
 
-const describeImage = (width, height, background) => ({
+const buildImageInput = (width, height, background) => ({
   create: { width, height, channels: 3, background },
 });
 
@@ -42,8 +42,8 @@ async function countFiles(device) {
 
 for (const [orientation, gravity] of Object.entries(TOP_LEFT_CORNERS)) {
   test(`stores a photo with EXIF orientation ${orientation} upright`, async () => {
-    const bytes = await sharp(describeImage(64, 32, 'black'))
-      .composite([{ input: describeImage(16, 16, 'white'), gravity }])
+    const bytes = await sharp(buildImageInput(64, 32, 'black'))
+      .composite([{ input: buildImageInput(16, 16, 'white'), gravity }])
       .withMetadata({ orientation: Number(orientation) })
       .jpeg()
       .toBuffer();
@@ -59,7 +59,7 @@ for (const [orientation, gravity] of Object.entries(TOP_LEFT_CORNERS)) {
 }
 
 test('removes the metadata of a photo', async () => {
-  const bytes = await sharp(describeImage(64, 32, 'black'))
+  const bytes = await sharp(buildImageInput(64, 32, 'black'))
     .withExif({ IFD3: { GPSLatitude: '19/1 25/1 57/1' } })
     .jpeg()
     .toBuffer();
@@ -70,7 +70,7 @@ test('removes the metadata of a photo', async () => {
 });
 
 test('serves a thumbnail of 320 pixels', async () => {
-  const bytes = await sharp(describeImage(1200, 1600, 'black'))
+  const bytes = await sharp(buildImageInput(1200, 1600, 'black'))
     .jpeg()
     .toBuffer();
 
@@ -81,7 +81,7 @@ test('serves a thumbnail of 320 pixels', async () => {
 });
 
 test('refuses a truncated JPEG', async () => {
-  const bytes = await sharp(describeImage(1200, 1600, 'black'))
+  const bytes = await sharp(buildImageInput(1200, 1600, 'black'))
     .jpeg()
     .toBuffer();
   const device = await startEnrollment(employee);
@@ -94,7 +94,7 @@ test('refuses a truncated JPEG', async () => {
 });
 
 test('refuses a PNG', async () => {
-  const bytes = await sharp(describeImage(64, 32, 'black'))
+  const bytes = await sharp(buildImageInput(64, 32, 'black'))
     .png()
     .toBuffer();
 

@@ -11,7 +11,7 @@ import {
 import { sendConcurrently } from '@tenlo/dev/testing/responses.js';
 import { LIFETIMES_MS } from '@tenlo/domain/durations';
 import { runMaintenance } from '../../src/maintenance/maintenanceService.js';
-import { addStore, createCompanyWithEmployee } from '../backOffice/support.js';
+import { addStore, createCompanyWithEmployee } from '../support/companyFactories.js';
 import { setUpServer } from '../support/setUpServer.js';
 
 const server = await setUpServer();

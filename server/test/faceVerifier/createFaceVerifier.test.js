@@ -20,7 +20,7 @@ const verifier = createFaceVerifier({ workerCount: 1 });
 const { template } = await verifier.enroll(CHALLENGE_FRAMES);
 after(() => verifier.close());
 
-async function createTemplateFromStill(frame) {
+async function createTemplateFromFrame(frame) {
   const analyzer = createFrameAnalyzer({ workerCount: 1 });
   const { look } = await analyzer.measure([frame], { isEnrollment: true });
   await analyzer.close();
@@ -60,7 +60,7 @@ test('finds a face again after it moves across the frame', async () => {
 });
 
 test("fails a live face against another person's template", async () => {
-  const otherTemplate = await createTemplateFromStill(OTHER_PERSON_FRAME);
+  const otherTemplate = await createTemplateFromFrame(OTHER_PERSON_FRAME);
 
   assertOutcome(await verifier.verify(CHALLENGE_FRAMES, otherTemplate), 'fail', 'no_match');
 });

@@ -54,13 +54,13 @@ test('refuses a task whose signal is already aborted', async (t) => {
   await assert.rejects(setUpPool(t).run(1, { signal: AbortSignal.abort() }), UNAVAILABLE);
 });
 
-test('replaces a stuck worker when its task is aborted', async (t) => {
+test('replaces an unresponsive worker when its task is aborted', async (t) => {
   const pool = setUpPool(t);
   const controller = new AbortController();
-  const stuckTask = pool.run('hang', { signal: controller.signal });
+  const hangingTask = pool.run('hang', { signal: controller.signal });
 
   controller.abort();
 
-  await assert.rejects(stuckTask, UNAVAILABLE);
+  await assert.rejects(hangingTask, UNAVAILABLE);
   assert.equal(await pool.run(1), 1);
 });

@@ -33,7 +33,7 @@ function postFrames(employee, route, frames) {
 
 const verifyFace = (employee, frames = CHALLENGE_FRAMES) =>
   postFrames(employee, '/face/verify', frames);
-const presentPhoto = (employee) => verifyFace(employee, repeatFrame(FACING_FRAME));
+const verifyStaticPhoto = (employee) => verifyFace(employee, repeatFrame(FACING_FRAME));
 
 /** An employee with a real template, whose new token has not passed a face check. */
 async function signInEnrolledEmployee() {
@@ -68,7 +68,7 @@ test('lets the enrolled person continue to store selection', async () => {
 test('locks sign-in after a photo is presented five times', async () => {
   const employee = await signInEnrolledEmployee();
 
-  const responses = await sendConcurrently(5, () => presentPhoto(employee));
+  const responses = await sendConcurrently(5, () => verifyStaticPhoto(employee));
 
   assert.deepEqual(
     responses.map(({ body }) => body.result),
@@ -79,7 +79,7 @@ test('locks sign-in after a photo is presented five times', async () => {
 
 test('accepts the enrolled person 15 minutes after a photo lockout', async () => {
   const employee = await signInEnrolledEmployee();
-  await sendConcurrently(5, () => presentPhoto(employee));
+  await sendConcurrently(5, () => verifyStaticPhoto(employee));
 
   await advanceClock(server, 15 * MINUTE_MS);
 

@@ -11,7 +11,7 @@ import { startCluster } from '../support/startCluster.js';
 const WORKER_COUNT = 6;
 const KILL_COUNT = 4;
 
-describe('two instances under load, with SIGKILL and cut database connections', () => {
+describe('two instances under load, with SIGKILL and terminated database connections', () => {
   const devices = [];
   const commands = [];
   let cluster;

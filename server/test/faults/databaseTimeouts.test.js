@@ -23,7 +23,7 @@ function runSlowTransaction(database) {
   return database.runTransaction((transaction) => transaction.execute('SELECT pg_sleep(60)'));
 }
 
-test('gives up on a statement that exceeds the timeout', async (t) => {
+test('rejects a statement that exceeds the timeout', async (t) => {
   const database = openDatabase(t, temporaryDatabase.url);
 
   await assert.rejects(runSlowTransaction(database), { reason: 'service_unavailable' });
@@ -36,7 +36,7 @@ test('runs the next statement after a timeout', async (t) => {
   assert.equal(await database.queryValue('SELECT 1'), 1);
 });
 
-test('gives up on a database that connects and then stops answering', async (t) => {
+test('times out on a database that connects and then stops responding', async (t) => {
   const unresponsiveServer = net.createServer((socket) => {
     socket.once('data', () => socket.write(HANDSHAKE_RESPONSE));
   });

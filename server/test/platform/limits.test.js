@@ -17,7 +17,7 @@ const employee = await signInAs(server, 'associate');
 const device = await startEnrollment(employee);
 
 /** Sends only the headers, so a response proves that the server did not wait for the body. */
-async function announceBody(method, path, contentLength) {
+async function sendRequestHeaders(method, path, contentLength) {
   const request = http.request(server.url + path, {
     method,
     headers: {
@@ -44,7 +44,7 @@ for (const [description, method, path, limit] of [
   ['a photo over 5 MB', 'PUT', `/devices/${device.id}/photos/front`, 5 * MEGABYTE],
 ]) {
   test(`refuses ${description} before reading it`, async () => {
-    assertError(await announceBody(method, path, limit + 1), 413, 'payload_too_large');
+    assertError(await sendRequestHeaders(method, path, limit + 1), 413, 'payload_too_large');
   });
 }
 

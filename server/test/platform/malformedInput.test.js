@@ -71,9 +71,11 @@ function createAuthorizedClient({ access }) {
 
 const resetRateLimits = () => server.context.database.execute('DELETE FROM rate_limit_events');
 
-for (const route of routes.filter(
+const routesWithInput = routes.filter(
   ({ schema }) => schema.params ?? schema.querystring ?? schema.body,
-)) {
+);
+
+for (const route of routesWithInput) {
   test(`${route.name} accepts malformed input or refuses it with a reason`, async () => {
     const client = await createAuthorizedClient(route);
 

@@ -1,7 +1,6 @@
 import { test } from 'node:test';
-import { signInAs } from '@tenlo/dev/testing/accountFactories.js';
+import { signInAs, verifyFace } from '@tenlo/dev/testing/accountFactories.js';
 import { assertError } from '@tenlo/dev/testing/responses.js';
-import { SAMPLE_FRAMES } from '@tenlo/dev/testing/sampleJpeg.js';
 import { startCluster } from '../support/startCluster.js';
 
 test('answers a face check with 503 when FACE_WORKER_COUNT is 0', async (t) => {
@@ -9,7 +8,7 @@ test('answers a face check with 503 when FACE_WORKER_COUNT is 0', async (t) => {
   t.after(() => cluster.close());
   const employee = cluster.routeToInstance(await signInAs(cluster.devServer, 'associate'));
 
-  const response = await employee.post('/face/verify', { frames: SAMPLE_FRAMES });
+  const response = await verifyFace(employee);
 
   assertError(response, 503, 'service_unavailable');
 });

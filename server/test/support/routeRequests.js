@@ -10,8 +10,9 @@ export function buildValidInput(route, { idsByCollection, valuesByField }) {
       (field) => !schema.shape[field].safeParse(undefined).success,
     );
     const missingField = requiredFields.find((field) => values[field] === undefined);
-    if (missingField)
+    if (missingField) {
       throw new Error(`createRouteFixture has no ${missingField} for ${route.name}`);
+    }
     return Object.fromEntries(requiredFields.map((field) => [field, values[field]]));
   }
 
