@@ -8,6 +8,7 @@ const UNUSED_SERIAL_NUMBER_RANGE = [900_000, 999_000];
 /** The body of GET /dev/demo. The eligible IMEI differs on each call, since it enrolls only once. */
 export function describeDemo({ hasDatabase, previewUrl = null, stores }) {
   return {
+    processId: process.pid,
     hasDatabase,
     previewUrl,
     stores,

@@ -18,11 +18,6 @@ export function registerMemoryConsoleRoutes({ routes, state }, previewUrl) {
     response.json(describeDemo({ hasDatabase: false, previewUrl, stores }));
   });
 
-  routes.get('/dev/face-result', async (request, response) => {
-    const { result, failureReason } = await state.faceVerifier.verify();
-    response.json({ result, failureReason });
-  });
-
   routes.put('/dev/stores/:id/location', (request, response) => {
     const location = parseInput(storeLocationSchema, request.body);
     const store = state.stores.find(({ id }) => id === request.params.id);

@@ -18,8 +18,13 @@ const CONTRACT_NUMBER_STEP = 14;
 const STORE_INDEXES = [0, 0, 1];
 
 const FLEETS = [
-  { deviceCount: 340, firstSerialNumber: 400_000, contractPrefix: 'CR', lastContract: 204_518 },
-  { deviceCount: 80, firstSerialNumber: 200_000, contractPrefix: 'SW', lastContract: 58_230 },
+  {
+    deviceCount: 340,
+    firstSerialNumber: 400_000,
+    contractPrefix: 'CR',
+    lastContractNumber: 204_518,
+  },
+  { deviceCount: 80, firstSerialNumber: 200_000, contractPrefix: 'SW', lastContractNumber: 58_230 },
 ];
 
 /** A company's demo devices, newest first. Only their timestamps depend on `now`. */
@@ -66,7 +71,7 @@ function pickScenario(random, ageDays) {
 
 function generateIdentity(
   random,
-  { firstSerialNumber, contractPrefix, lastContract },
+  { firstSerialNumber, contractPrefix, lastContractNumber },
   deviceIndex,
 ) {
   const { tac, brand, model } = random.pickItem(DEMO_MODELS);
@@ -78,7 +83,7 @@ function generateIdentity(
     imei: buildImei(serialNumber, tac),
     brand,
     model,
-    customerRef: `${contractPrefix}-${lastContract - deviceIndex * CONTRACT_NUMBER_STEP}`,
+    customerRef: `${contractPrefix}-${lastContractNumber - deviceIndex * CONTRACT_NUMBER_STEP}`,
   };
 }
 

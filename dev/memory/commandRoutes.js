@@ -11,7 +11,7 @@ import {
 } from '@tenlo/server/src/commands/commandSchemas.js';
 import { buildPage } from '@tenlo/server/src/http/pagination.js';
 import { parseInput } from '@tenlo/server/src/http/validation.js';
-import { authorizeDeviceRequest, serializeDevice } from './devices.js';
+import { authorizeDeviceRequest, failCommand, serializeDevice } from './devices.js';
 
 export function registerCommandRoutes(routes, state) {
   function addCommand(actor, device, input) {
@@ -40,11 +40,12 @@ export function registerCommandRoutes(routes, state) {
     const input = { ...parseInput(commandRequestSchema, request.body), idempotencyKey: key };
     assertPermission(actor, input.type);
 
-    const repeated = device.commands.find(
+    const existingCommand = device.commands.find(
       ({ idempotencyKey, issuedBy }) => key && idempotencyKey === key && issuedBy === actor.userId,
     );
-    if (repeated) assertSameCommand(repeated, input);
-    response.status(201).json(commandSchema.parse(repeated ?? addCommand(actor, device, input)));
+    if (existingCommand) assertSameCommand(existingCommand, input);
+    const command = existingCommand ?? addCommand(actor, device, input);
+    response.status(201).json(commandSchema.parse(command));
   });
 
   routes.get('/devices/:id/commands', (request, response) => {
@@ -65,7 +66,7 @@ export function registerCommandRoutes(routes, state) {
     assertPermission(actor, command.type);
     assertCancellable(commandSchema.parse(command));
 
-    Object.assign(command, { state: 'failed', error: 'cancelled', completedAt: state.clock.now() });
+    failCommand(command, 'cancelled', state.clock.now());
     response.json(commandSchema.parse(command));
   });
 }

@@ -37,11 +37,18 @@ export function registerDevRoutes(routes, state) {
     response.json({ code });
   });
 
+  routes.get('/dev/face-result', async (request, response) => {
+    const { result, failureReason } = await state.faceVerifier.verify();
+    response.json({ result, failureReason });
+  });
+
   routes.put('/dev/face-result', (request, response) => {
     const script = parseInput(scriptedResultSchema, request.body);
     state.faceVerifier.setScript(script);
     response.json(script);
   });
+
+  routes.get('/dev/clock', (request, response) => response.json({ now: state.clock.now() }));
 
   routes.post('/dev/clock', (request, response) => {
     const { advanceSeconds } = parseInput(clockAdvanceSchema, request.body);

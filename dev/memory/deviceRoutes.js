@@ -39,13 +39,13 @@ export function registerDeviceRoutes(routes, state) {
     assertPermission(actor, 'enroll');
     assertStoreAccess(actor, draft.storeId);
 
-    const existing = readDevices(state).find(
+    const existingDevice = readDevices(state).find(
       ({ draftId, enrolledBy, status }) =>
         draftId === draft.draftId && enrolledBy === actor.userId && status !== 'rejected',
     );
-    if (existing) {
-      assertSameDraft(existing, draft);
-      response.json(serializeDevice(existing));
+    if (existingDevice) {
+      assertSameDraft(existingDevice, draft);
+      response.json(serializeDevice(existingDevice));
       return;
     }
 

@@ -64,6 +64,10 @@ export function serializeDevice(device) {
   return deviceSchema.parse({ ...device, lastStatusCommand });
 }
 
+export function failCommand(command, error, now) {
+  Object.assign(command, { state: 'failed', error, completedAt: now });
+}
+
 function findModel(imei) {
   return DEMO_MODELS.find(({ tac }) => tac === getTac(imei));
 }
@@ -71,11 +75,14 @@ function findModel(imei) {
 function applyElapsedTime({ clock, deliveryDelayMs }, device) {
   const now = clock.now();
   const enrollmentExpiresAt = getExpiry(device.enrolledAt, LIFETIMES_MS.enrollment);
-  if (device.status === 'enrolling' && hasExpired(enrollmentExpiresAt, now))
+  if (device.status === 'enrolling' && hasExpired(enrollmentExpiresAt, now)) {
     device.status = 'rejected';
+  }
 
-  for (const command of device.commands.filter(({ state }) => state === 'pending')) {
-    if (now - command.issuedAt >= deliveryDelayMs) deliverCommand(device, command, now);
+  const pendingCommands = device.commands.filter(({ state }) => state === 'pending');
+  for (const command of pendingCommands.toReversed()) {
+    if (device.status === 'released') failCommand(command, 'device_released', now);
+    else if (now - command.issuedAt >= deliveryDelayMs) deliverCommand(device, command, now);
     else command.state = getCommandState(command, now);
   }
 }

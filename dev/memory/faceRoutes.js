@@ -20,9 +20,9 @@ export function registerFaceRoutes(routes, state) {
     assertFaceUnlocked(user.faceLockedUntil, now);
 
     const outcome = await state.faceVerifier.verify();
-    if (outcome.result === 'pass')
+    if (outcome.result === 'pass') {
       signIn.faceCheckExpiresAt = getExpiry(now, LIFETIMES_MS.faceCheck);
-    else user.faceFailureTimes.push(now);
+    } else user.faceFailureTimes.push(now);
 
     const recentFailures = user.faceFailureTimes.filter(
       (time) => now - time < FACE_FAILURE_WINDOW_MS,

@@ -18,8 +18,9 @@ export function registerPhotoRoutes(routes, state) {
     const { body: content = Buffer.alloc(0) } = request;
     assertPermission(actor, 'enroll');
     await assertJpeg(content, { field: 'body', maxBytes: LIMITS.photoBytes });
-    if (device.status === 'rejected')
+    if (device.status === 'rejected') {
       throw createTransitionError(device, 'add a photo to a device');
+    }
 
     if (device.status === 'enrolling') {
       const photo = { kind, path: getPhotoPath(device.id, kind), bytes: content.length, content };

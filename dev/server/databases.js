@@ -3,10 +3,17 @@ import os from 'node:os';
 import { getConnectionOptions } from '@tenlo/server/src/database/connectionOptions.js';
 import pg from 'pg';
 
+const URL_FORMAT = 'postgres://USER:PASSWORD@HOST:PORT/tenlo_dev';
+
 /** DATABASE_URL, or a `tenlo_dev` database on localhost under the operating system's user name. */
 export function getDevDatabaseUrl() {
   const username = encodeURIComponent(os.userInfo().username);
-  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost:5432');
+  const url = URL.parse(process.env.DATABASE_URL || 'postgres://localhost:5432');
+  if (!url?.protocol.startsWith('postgres')) {
+    throw new Error(
+      `DATABASE_URL must have the form ${URL_FORMAT}, with PASSWORD percent-encoded.`,
+    );
+  }
   url.username ||= process.env.PGUSER ?? username;
   if (url.pathname.length <= 1) url.pathname = '/tenlo_dev';
   return url.href;
@@ -19,8 +26,9 @@ export async function createDatabaseIfMissing(databaseUrl) {
     'SELECT FROM pg_database WHERE datname = $1',
     [name],
   );
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await queryCluster(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+  }
 }
 
 /** Creates an empty database with a random name on the server at DATABASE_URL. */
@@ -40,7 +48,7 @@ export async function queryCluster(databaseUrl, statement, values) {
   } catch (cause) {
     throw new Error(
       `Cannot use PostgreSQL at ${client.host}:${client.port} (${cause.message || cause.code}). ` +
-        'Set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/tenlo_dev, with a USER that may create databases.',
+        `Set DATABASE_URL to ${URL_FORMAT}, with a USER that may create databases.`,
       { cause },
     );
   } finally {

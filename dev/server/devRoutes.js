@@ -34,6 +34,8 @@ export async function registerDevRoutes(server, { context, emails }) {
     return body;
   });
 
+  server.get('/dev/clock', async () => ({ now: clock.now() }));
+
   server.post('/dev/clock', { schema: { body: clockAdvanceSchema } }, async ({ body }) => {
     clock.advanceBy(body.advanceSeconds * SECOND_MS);
     return { now: clock.now() };

@@ -1,8 +1,11 @@
+import { DAY_MS, SECOND_MS } from '@tenlo/domain/durations';
 import { FACE_FAILURE_REASONS } from '@tenlo/domain/face';
 import { ROLE_NAMES } from '@tenlo/domain/permissions';
 import { emailSchema, idSchema, localeSchema } from '@tenlo/server/src/http/schemas.js';
 import { presenceSchema } from '@tenlo/server/src/stores/storeSchemas.js';
 import { z } from 'zod';
+
+const MAX_ADVANCE_SECONDS = (3650 * DAY_MS) / SECOND_MS;
 
 export const emailQuerySchema = z.object({ to: z.string().trim().toLowerCase().optional() });
 
@@ -19,7 +22,9 @@ export const faceScriptSchema = z.object({
   failureReason: z.enum(FACE_FAILURE_REASONS).optional(),
 });
 
-export const clockAdvanceSchema = z.object({ advanceSeconds: z.number().min(0) });
+export const clockAdvanceSchema = z.object({
+  advanceSeconds: z.number().min(0).max(MAX_ADVANCE_SECONDS),
+});
 
 export const previewChangeSchema = z
   .object({

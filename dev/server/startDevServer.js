@@ -29,6 +29,7 @@ export async function startDevServer({
   host = '127.0.0.1',
   port = 0,
   previewUrl,
+  clock = createAdjustableClock(),
   logger = createLogger('error'),
   plugins = [],
 }) {
@@ -37,7 +38,7 @@ export async function startDevServer({
   const context = {
     config: buildDevConfig(port, previewUrl),
     logger,
-    clock: createAdjustableClock(),
+    clock,
     database: createDatabase({ databaseUrl, logger }),
     mailer: createMailer({
       smtpUrl: smtpServer.url,

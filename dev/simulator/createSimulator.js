@@ -1,5 +1,5 @@
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { ApiError } from '@tenlo/domain/errors';
+import { readJsonFile, writeJsonFile } from '../server/jsonFiles.js';
 import { connectSimulatedPhone, startSimulatedPhone } from './simulatedPhone.js';
 
 /**
@@ -12,11 +12,7 @@ export function createSimulator({ stateFile, initialStates = [], applyDelayMs })
 
   const findPhone = (imei) => phones.find((phone) => phone.getState().imei === imei);
   const getStates = () => phones.map((phone) => phone.getState());
-
-  function saveStates() {
-    writeFileSync(`${stateFile}.tmp`, JSON.stringify(getStates()));
-    renameSync(`${stateFile}.tmp`, stateFile);
-  }
+  const saveStates = () => writeJsonFile(stateFile, getStates());
 
   function recordChange(phone) {
     const { imei } = phone.getState();
@@ -31,7 +27,7 @@ export function createSimulator({ stateFile, initialStates = [], applyDelayMs })
     start(serverUrl) {
       const onChange = ({ imei }) => recordChange(findPhone(imei));
       phoneOptions = { serverUrl, applyDelayMs, onChange };
-      const states = existsSync(stateFile) ? JSON.parse(readFileSync(stateFile)) : initialStates;
+      const states = readJsonFile(stateFile) ?? initialStates;
       phones = states.map((state) => startSimulatedPhone(state, phoneOptions));
     },
 

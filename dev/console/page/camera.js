@@ -1,7 +1,7 @@
 import { sendRequest } from './devApi.js';
 import { createHandler, getElement, showToast } from './dom.js';
 
-export function setUpCamera({ cameraPermission }) {
+export function setUpCamera({ cameraPermission }, onScan) {
   const permissionSelect = getElement('camera-permission');
   permissionSelect.value = cameraPermission;
   permissionSelect.onchange = createHandler(async () => {
@@ -14,6 +14,7 @@ export function setUpCamera({ cameraPermission }) {
   form.onsubmit = createHandler(async () => {
     await sendRequest('PATCH', '/preview', { barcode: barcode.value });
     showToast(`The preview’s scanner reads ${barcode.value} next`);
+    onScan?.(barcode.value);
   });
 
   for (const button of getElement('sample-imeis').children) {

@@ -4,7 +4,7 @@ import { createHandler, getElement } from './dom.js';
 const timeFormat = new Intl.DateTimeFormat('en', { dateStyle: 'full', timeStyle: 'short' });
 
 export function setUpClock() {
-  startPolling(() => advanceClock(0), renderTime);
+  startPolling(() => sendRequest('GET', '/clock'), renderTime);
   for (const button of getElement('clock-steps').children) {
     button.onclick = createHandler(async () =>
       renderTime(await advanceClock(Number(button.value))),
@@ -18,5 +18,6 @@ function advanceClock(advanceSeconds) {
 
 function renderTime({ now }) {
   const time = timeFormat.format(new Date(now));
-  getElement('server-time').textContent = `${time}. A restart returns it to real time.`;
+  getElement('server-time').textContent =
+    `${time}. It moves only forward, until the data is reset.`;
 }

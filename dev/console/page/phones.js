@@ -37,6 +37,12 @@ export function setUpPhones() {
   });
 }
 
+/** The phone to connect is usually the one whose `barcode` was scanned last. */
+export function prefillConnectionForm(barcode) {
+  const { imei } = parseImei(barcode);
+  if (imei) getElement('connection-form').elements.imei.value = imei;
+}
+
 function renderPhones({ phones, matchCount }, onChange) {
   getElement('phone-count').textContent =
     `${phones.length} of ${matchCount}. A phone that receives a command moves to the front.`;

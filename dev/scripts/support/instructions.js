@@ -16,7 +16,7 @@ export function printInstructions({ serverUrl, hasDatabase, previewUrl, metroPor
 function describeAddresses({ serverUrl, hasDatabase, previewUrl }) {
   return [
     hasDatabase ? 'Tenlo is running.' : 'Tenlo is running on the in-memory API.',
-    previewUrl && `Browser preview  ${previewUrl} (the first load bundles the app)`,
+    previewUrl && `Browser preview  ${previewUrl} (blank until Metro has built the first bundle)`,
     `Dev console      ${serverUrl}${CONSOLE_PATH}`,
     hasDatabase && `Back office      ${serverUrl}/admin/ (the dev console signs you in)`,
     `API              ${serverUrl}`,

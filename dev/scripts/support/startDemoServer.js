@@ -10,8 +10,10 @@ import { generatePhoneStates } from '../../demo/generatePhoneStates.js';
 import { seedCompanies } from '../../demo/seedCompanies.js';
 import { seedDemoData } from '../../demo/seedDemoData.js';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from '../../server/databases.js';
+import { readJsonFile, writeJsonFile } from '../../server/jsonFiles.js';
 import { DEV_ENCRYPTION_KEY, startDevServer } from '../../server/startDevServer.js';
 import { createSimulator } from '../../simulator/createSimulator.js';
+import { createAdjustableClock } from '../../standIns/createAdjustableClock.js';
 import { getDataDirectory } from './paths.js';
 
 // Long enough for a developer to see a command as pending.
@@ -20,12 +22,17 @@ const APPLY_DELAY_MS = 1500;
 /** The dev server on the database at DATABASE_URL, with demo data, the console and the simulator. */
 export async function startDemoServer({ host, port, previewUrl }) {
   const databaseUrl = getDevDatabaseUrl();
-  const photoDirectory = path.join(getDataDirectory(databaseUrl), 'photos');
-  const stateFile = path.join(getDataDirectory(databaseUrl), 'phones.json');
+  const dataDirectory = getDataDirectory(databaseUrl);
+  const photoDirectory = path.join(dataDirectory, 'photos');
+  const stateFile = path.join(dataDirectory, 'phones.json');
+  const clockFile = path.join(dataDirectory, 'clockOffset.json');
 
   const isNewlySeeded = await prepareDatabase(databaseUrl, photoDirectory);
-  // The file would describe the phones of a dropped database with the same name.
-  if (isNewlySeeded) await rm(stateFile, { force: true });
+  if (isNewlySeeded) {
+    // These files would belong to a dropped database with the same name.
+    await rm(stateFile, { force: true });
+    await rm(clockFile, { force: true });
+  }
 
   const initialStates = generatePhoneStates(systemClock.now());
   const simulator = createSimulator({ stateFile, initialStates, applyDelayMs: APPLY_DELAY_MS });
@@ -36,6 +43,7 @@ export async function startDemoServer({ host, port, previewUrl }) {
     host,
     port,
     previewUrl,
+    clock: createPersistentClock(clockFile),
     plugins,
   });
   simulator.start(server.url);
@@ -47,6 +55,14 @@ export async function startDemoServer({ host, port, previewUrl }) {
       return server.close();
     },
   };
+}
+
+/** Rows hold the advanced time, so a reset on restart would extend every lockout by the offset. */
+function createPersistentClock(clockFile) {
+  return createAdjustableClock({
+    initialOffsetMs: readJsonFile(clockFile) ?? 0,
+    onChange: (offsetMs) => writeJsonFile(clockFile, offsetMs),
+  });
 }
 
 /** Runs before the server listens, so that no request sees a database without its demo data. */

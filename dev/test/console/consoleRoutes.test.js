@@ -6,6 +6,7 @@ import { registerMemoryConsoleRoutes } from '../../console/memoryConsoleRoutes.j
 import { startMemoryServer } from '../../memory/startMemoryServer.js';
 import { signInAs } from '../../testing/accountFactories.js';
 import { createHttpClient, requireSuccess } from '../../testing/createHttpClient.js';
+import { readEligibility } from '../../testing/deviceFactories.js';
 import { assertError } from '../../testing/responses.js';
 import { startTestServer } from '../../testing/startTestServer.js';
 
@@ -56,15 +57,26 @@ for (const [serverName, server] of Object.entries(servers)) {
       assertError(response, 404, 'not_found');
     });
 
+    test('refuses a clock advance that would overflow a date', async () => {
+      const response = await devConsole.post('/clock', { advanceSeconds: 1e18 });
+
+      assertError(response, 400, 'invalid_request');
+    });
+
     test('offers sample IMEIs that have the eligibility of their names', async () => {
       const employee = await signInAs(server, 'associate');
-      const checkImei = (imei) => requireSuccess(employee.post('/eligibility', { imei }));
 
       const { sampleImeis } = await requireSuccess(devConsole.get('/demo'));
 
-      assert.equal((await checkImei(sampleImeis.eligible)).eligible, true);
-      assert.equal((await checkImei(sampleImeis.blocklisted)).reason, 'blocklisted');
-      assert.equal((await checkImei(sampleImeis.unknownModel)).reason, 'unknown_model');
+      assert.equal((await readEligibility(employee, sampleImeis.eligible)).eligible, true);
+      assert.equal(
+        (await readEligibility(employee, sampleImeis.blocklisted)).reason,
+        'blocklisted',
+      );
+      assert.equal(
+        (await readEligibility(employee, sampleImeis.unknownModel)).reason,
+        'unknown_model',
+      );
     });
   });
 }

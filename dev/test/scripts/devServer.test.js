@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { rm } from 'node:fs/promises';
 import { after, test } from 'node:test';
+import { HOUR_MS } from '@tenlo/domain/durations';
 import { generateDevices } from '../../demo/generateDevices.js';
 import { getDataDirectory } from '../../scripts/support/paths.js';
 import { createTemporaryDatabase } from '../../server/databases.js';
+import { advanceClock } from '../../testing/accountFactories.js';
 import { createHttpClient, requireSuccess } from '../../testing/createHttpClient.js';
 import {
   enrollDevice,
@@ -92,6 +94,15 @@ test('a phone connected from the console is still driven after a restart', async
   await deliverLock(device);
 
   assert.equal((await findPhone(device)).status, 'locked');
+});
+
+test('an advanced clock does not move back on a restart', async () => {
+  const { now: timeBeforeRestart } = await advanceClock(server, HOUR_MS);
+
+  await restartServer();
+
+  const { now } = await requireSuccess(devConsole.get('/clock'));
+  assert.ok(now >= timeBeforeRestart, `${now} is before ${timeBeforeRestart}`);
 });
 
 test('SIGTERM stops the server without an error', async () => {

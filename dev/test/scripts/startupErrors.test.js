@@ -19,6 +19,17 @@ test('an unreachable database gives one line that names DATABASE_URL', async () 
   assert.match(errorOutput, /^Cannot use PostgreSQL .* Set DATABASE_URL .*\n$/);
 });
 
+for (const databaseUrl of ['tenlo_dev', 'localhost:5432', 'postgres://ana:se/cret@localhost']) {
+  test(`DATABASE_URL=${databaseUrl} gives one line with the expected format`, async () => {
+    const server = await spawnDevServer({ DATABASE_URL: databaseUrl });
+
+    const { exitCode, errorOutput } = await server.exit;
+
+    assert.equal(exitCode, 1);
+    assert.match(errorOutput, /^DATABASE_URL must have the form postgres:.*\n$/);
+  });
+}
+
 test('a busy port gives one line that names PORT', async () => {
   const server = await spawnDevServer({ PORT: port });
 
