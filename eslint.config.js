@@ -55,6 +55,7 @@ export default [
       ],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'no-shadow': 'error',

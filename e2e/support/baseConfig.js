@@ -9,8 +9,9 @@ function findChromium() {
     CHROMIUM_COMMANDS.map((command) => path.join(directory, command)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

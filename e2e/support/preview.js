@@ -31,8 +31,9 @@ export function setSystemLanguage(page, languageTag) {
 export function setSystemTheme(page, colorScheme) {
   const readAppScheme = () =>
     page.evaluate(async () => {
-      for (let frameIndex = 0; frameIndex < 3; frameIndex += 1)
+      for (let frameIndex = 0; frameIndex < 3; frameIndex += 1) {
         await new Promise(requestAnimationFrame);
+      }
       const [red] = getComputedStyle(document.body).backgroundColor.match(/\d+/);
       return red < 128 ? 'dark' : 'light';
     });

@@ -35,8 +35,9 @@ export const test = appTest.extend({
 
     await applyVariant(VARIANTS.at(-1));
     await provide(async (name, expectedText) => {
-      if (expectedText)
+      if (expectedText) {
         await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+      }
       for (const variant of VARIANTS) {
         await setSystemTheme(page, variant.colorScheme);
         await applyVariant(variant);

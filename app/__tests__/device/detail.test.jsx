@@ -61,8 +61,9 @@ test('loads earlier commands on request', async () => {
     employee,
     devices: [device],
   } = await openInventory([{}]);
-  for (let index = 0; index <= 10; index += 1)
+  for (let index = 0; index <= 10; index += 1) {
     await issueCommand(employee, device, 'message', `Reminder ${index}`);
+  }
   await openDevice(device);
 
   await pressButton('Show earlier');
