@@ -16,7 +16,7 @@ const workspaceZones = PRODUCTION_WORKSPACES.map((workspace) => ({
 
 const appLayerZones = [
   { target: 'app/hooks', from: ['app/screens', 'app/components'] },
-  { target: 'app/components', from: ['app/screens'] },
+  { target: 'app/components', from: ['app/screens', 'app/redux', 'app/services'] },
   { target: 'app/redux', from: ['app/screens', 'app/components', 'app/hooks'] },
   { target: 'app/services', from: ['app/screens', 'app/components', 'app/hooks', 'app/redux'] },
   { target: 'app/screens', from: ['app/redux', 'app/services'] },

@@ -10,17 +10,17 @@ import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { SettingsProvider } from './components/app/SettingsProvider';
 import { ToastHost } from './components/app/ToastHost';
 import { fontSources } from './constants/typography';
-import { createRuntime } from './createRuntime';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 
-export function App({ services }) {
+/** `runtimePromise` is the result of `createRuntime`. */
+export function App({ runtimePromise }) {
   const [areFontsLoaded, fontError] = useFonts({ ...fontSources, ...Ionicons.font });
   const [runtime, setRuntime] = useState(null);
 
   useEffect(() => {
-    createRuntime(services).then(setRuntime);
-  }, [services]);
+    runtimePromise.then(setRuntime);
+  }, [runtimePromise]);
 
   if (!runtime || !(areFontsLoaded || fontError)) return null;
 

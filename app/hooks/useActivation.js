@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { LIFETIMES_MS, SECOND_MS } from '@tenlo/domain/durations';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { storeDisconnection } from '../services/deviceQueries';
 import { useDeviceQueryOptions } from './useDeviceQueryOptions';
 import { useIsScreenVisible } from './useIsScreenVisible';
 import { useServices } from './useServices';
@@ -13,6 +14,7 @@ const POLL_INTERVAL_MS = 2 * SECOND_MS;
  * phone), `code` or `connected`. `code` is `{ activationCode, deadline }`, or null while none is valid.
  */
 export function useActivation(device) {
+  const queryClient = useQueryClient();
   const { deviceService, haptics } = useServices();
   const buildDeviceQuery = useDeviceQueryOptions();
   const isVisible = useIsScreenVisible();
@@ -35,7 +37,7 @@ export function useActivation(device) {
       // Counted on this phone's clock, which can differ from the server's.
       const deadline = Date.now() + LIFETIMES_MS.activationCode;
       const { activationCode } = await deviceService.issueActivationCode(device.id);
-      if (needsConfirmation) await readDevice();
+      if (needsConfirmation) await storeDisconnection(queryClient, device);
       setCode({ activationCode, deadline });
       setNeedsConfirmation(false);
     },
@@ -63,6 +65,10 @@ export function useActivation(device) {
     if (!isConnected && !code) submit();
   }
 
+  function closeSheet() {
+    if (!isPending) setIsOpen(false);
+  }
+
   return {
     isOpen,
     stage,
@@ -70,7 +76,7 @@ export function useActivation(device) {
     isPending,
     error,
     openSheet,
-    closeSheet: () => setIsOpen(false),
+    closeSheet,
     issueCode: submit,
   };
 }

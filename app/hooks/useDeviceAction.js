@@ -6,6 +6,7 @@ import { isMissingDeviceError } from '../utils/isMissingDeviceError';
 import { useFailureToast } from './useFailureToast';
 import { useServices } from './useServices';
 import { useSubmit } from './useSubmit';
+import { useVerification } from './useVerification';
 
 // The screen was out of date, so repeating the request cannot succeed.
 const FINAL_REASONS = ['permission_denied', 'command_pending', 'invalid_transition'];
@@ -18,6 +19,7 @@ export function useDeviceAction({ mutationFn, onSuccess }) {
   const queryClient = useQueryClient();
   const { haptics } = useServices();
   const reportFailure = useFailureToast();
+  const { resumeVerification } = useVerification();
   const [isOpen, setIsOpen] = useState(false);
 
   const { submit, isPending, error, reset } = useSubmit({
@@ -28,6 +30,7 @@ export function useDeviceAction({ mutationFn, onSuccess }) {
     },
     onError(failure) {
       haptics.playError();
+      if (VERIFICATION_REASONS.includes(failure.reason)) resumeVerification();
       const isFinal = FINAL_REASONS.includes(failure.reason) || isMissingDeviceError(failure);
       if (isOpen && !isFinal) {
         // A small window cannot fit a field, the error and the keyboard.

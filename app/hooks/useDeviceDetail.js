@@ -8,6 +8,7 @@ import { isMissingDeviceError } from '../utils/isMissingDeviceError';
 import { useCommandHistory } from './useCommandHistory';
 import { useConnectionError } from './useConnectionError';
 import { useDeviceQueryOptions } from './useDeviceQueryOptions';
+import { useMarkConfirmationsSeen } from './useMarkConfirmationsSeen';
 import { usePollInterval } from './usePollInterval';
 import { useSettledError } from './useSettledError';
 
@@ -32,6 +33,7 @@ export function useDeviceDetail(deviceId) {
   const buildDeviceQuery = useDeviceQueryOptions();
   const getPollInterval = usePollInterval();
   const history = useCommandHistory(deviceId);
+  useMarkConfirmationsSeen(deviceId);
 
   // While the history has the command as pending, polling the history is enough.
   function getRefetchInterval({ state }) {

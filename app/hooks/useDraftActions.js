@@ -3,7 +3,6 @@ import { INELIGIBILITY_REASONS } from '@tenlo/domain/devices';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { discardDraft, openDraft, queueDraft } from '../redux/draftThunks';
-import { stageRequired } from '../redux/slices/session';
 import { showToast } from '../utils/showToast';
 import { useSession } from './useSession';
 
@@ -18,7 +17,7 @@ export function useDraftActions() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { accessStage, permissions, store } = useSession();
+  const { permissions, store } = useSession();
 
   async function saveChange(thunk) {
     try {
@@ -43,7 +42,5 @@ export function useDraftActions() {
     },
     resubmitDraft: (draft) => saveChange(queueDraft(draft.id)),
     discardDraft: (draft) => saveChange(discardDraft(draft.id)),
-    /** Presents the expired check that the user skipped to work offline. */
-    resumeVerification: () => dispatch(stageRequired(accessStage)),
   };
 }

@@ -1,20 +1,18 @@
 import { useSelector } from 'react-redux';
-import { selectConfirmations, selectUnsentDrafts } from '../redux/draftSelectors';
-import { useSession } from './useSession';
+import { selectStoreConfirmations, selectUnsentDrafts } from '../redux/draftSelectors';
+import { useMarkConfirmationsSeen } from './useMarkConfirmationsSeen';
 
-/** The user's drafts, rejected ones first, and this store's devices confirmed since the launch. */
+/** The user's drafts, rejected ones first, and this store's recently confirmed devices. */
 export function useDraftList() {
-  const { store } = useSession();
   const drafts = useSelector(selectUnsentDrafts);
-  const confirmations = useSelector(selectConfirmations);
+  const confirmations = useSelector(selectStoreConfirmations);
+  useMarkConfirmationsSeen();
 
   return {
     drafts: [
       ...drafts.filter(({ status }) => status === 'rejected'),
       ...drafts.filter(({ status }) => status !== 'rejected'),
     ],
-    confirmedDevices: confirmations
-      .map(({ device }) => device)
-      .filter(({ storeId }) => storeId === store.id),
+    confirmedDevices: confirmations.map(({ device }) => device),
   };
 }

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectFailedDraftIds, selectUpload } from '../redux/draftSelectors';
+import { selectFailureCause, selectUpload } from '../redux/draftSelectors';
 import { useIsOnline } from './useIsOnline';
 import { useSession } from './useSession';
 
@@ -11,7 +11,7 @@ export function useDraftState(draft) {
   const { isReady, permissions, store } = useSession();
   const isOnline = useIsOnline();
   const upload = useSelector(selectUpload);
-  const hasFailed = useSelector(selectFailedDraftIds).includes(draft.id);
+  const failureCause = useSelector((state) => selectFailureCause(state, draft.id));
   const isInFlight = upload?.draftId === draft.id;
 
   function getState() {
@@ -20,7 +20,8 @@ export function useDraftState(draft) {
     if (!permissions.includes('enroll')) return 'needs_permission';
     if (!isReady || draft.storeId !== store.id) return 'needs_validation';
     if (!isOnline) return 'offline';
-    if (hasFailed) return 'retrying';
+    if (failureCause === 'storage') return 'needs_storage';
+    if (failureCause === 'request') return 'retrying';
     return isInFlight ? 'uploading' : 'queued';
   }
 

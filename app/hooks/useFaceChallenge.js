@@ -13,11 +13,12 @@ const STEP_DURATIONS_MS = { look: 3500, blink: 2500, turn: 2500 };
  */
 export function useFaceChallenge({ onFrames, onError }) {
   const { haptics, images, timer } = useServices();
+  const isVisible = useIsScreenVisible();
   const cameraRef = useRef(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [stepIndex, setStepIndex] = useState(0);
 
-  if (!useIsScreenVisible() && isCameraReady) setIsCameraReady(false);
+  if (!isVisible && isCameraReady) setIsCameraReady(false);
 
   const runChallenge = useEffectEvent(async (signal) => {
     const frames = [];

@@ -7,6 +7,6 @@ import { useSingleFlight } from './useSingleFlight';
  */
 export function useSubmit(options) {
   const { mutateAsync, data, error, isPending, isSuccess, reset } = useMutation(options);
-  const submit = useSingleFlight((variables) => Promise.allSettled([mutateAsync(variables)]));
+  const submit = useSingleFlight((variables) => mutateAsync(variables).catch(() => {}));
   return { submit, data, error, isPending, isSuccess, reset };
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { describeOutcomes } from '../localization/describeDraft';
+import { selectHasTabs, selectIsVerificationRequired } from '../redux/slices/session';
 import { submitDrafts } from '../redux/submissionThunks';
 import { invalidateDevices } from '../services/deviceQueries';
 import { showToast } from '../utils/showToast';
@@ -14,18 +15,21 @@ export function useSubmitDrafts() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { haptics } = useServices();
+  const reduxStore = useStore();
+  const { haptics, network } = useServices();
 
-  // A toast replaces the previous one, so it covers every outcome so far.
-  function reportOutcomes(outcomes) {
+  function openOutcomes(outcomes) {
+    // Read on press, because a check can expire while the toast is shown.
+    const state = reduxStore.getState();
+    if (!selectHasTabs(state) || selectIsVerificationRequired(state, network.isOnline())) return;
+
     const device = outcomes.length === 1 && outcomes[0].device;
-    showToast({
-      ...describeOutcomes(outcomes, t),
-      onPress: () =>
-        device
-          ? navigation.navigate('DeviceDetail', { deviceId: device.id })
-          : navigation.navigate('Drafts'),
-    });
+    if (device) navigation.navigate('DeviceDetail', { deviceId: device.id });
+    else navigation.navigate('Drafts');
+  }
+
+  function reportOutcomes(outcomes) {
+    showToast({ ...describeOutcomes(outcomes, t), onPress: () => openOutcomes(outcomes) });
     if (outcomes.at(-1).type === 'confirmed') haptics.playSuccess();
     else haptics.playError();
   }
@@ -35,9 +39,13 @@ export function useSubmitDrafts() {
     return dispatch(
       submitDrafts((outcome) => {
         invalidateDevices(queryClient);
-        if (outcome.type === 'abandoned') return;
-        outcomes.push(outcome);
-        reportOutcomes(outcomes);
+        if (outcome.type === 'late_discard') {
+          reportOutcomes([outcome]);
+        } else if (outcome.type !== 'abandoned') {
+          // A toast replaces the previous one, so it covers every submission so far.
+          outcomes.push(outcome);
+          reportOutcomes(outcomes);
+        }
       }),
     );
   };

@@ -1,26 +1,26 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { selectIsVerificationDeferred, verificationDeferred } from '../redux/slices/session';
+import {
+  selectHasTabs,
+  selectIsVerificationDeferred,
+  selectIsVerificationRequired,
+  verificationDeferred,
+  verificationResumed,
+} from '../redux/slices/session';
 import { useIsOnline } from './useIsOnline';
-import { useSession } from './useSession';
 
-const STAGES_WITH_TABS = ['face_check', 'store_selection', 'ready'];
-
-/**
- * Decides what a signed-in user sees. The tabs stay mounted from the first store validation on.
- * An expired check is presented over them, unless the server cannot be reached to pass it.
- */
+/** Decides whether a signed-in user sees the tabs or a verification step. */
 export function useVerification() {
   const dispatch = useDispatch();
-  const { user, accessStage, isReady, store } = useSession();
-  const isDeferred = useSelector(selectIsVerificationDeferred);
   const isOnline = useIsOnline();
-
-  const hasTabs = store !== null && STAGES_WITH_TABS.includes(accessStage);
-  const isWorkingOffline = hasTabs && (!isOnline || isDeferred);
+  const hasTabs = useSelector(selectHasTabs);
+  const isDeferred = useSelector(selectIsVerificationDeferred);
+  const isRequired = useSelector((state) => selectIsVerificationRequired(state, isOnline));
 
   return {
     hasTabs,
-    isVerificationRequired: user !== null && !isReady && !isWorkingOffline,
+    isVerificationRequired: isRequired,
+    canResumeVerification: isDeferred && isOnline,
     deferVerification: () => dispatch(verificationDeferred()),
+    resumeVerification: () => dispatch(verificationResumed()),
   };
 }

@@ -19,9 +19,10 @@ export function describeRejection({ reason, photoKind }, t) {
 
 /** Returns the `{ tone, title, message }` of a toast for the `outcomes` of `submitDrafts`. */
 export function describeOutcomes(outcomes, t) {
-  const lateDiscard = outcomes.find(({ type }) => type === 'late_discard');
-  if (lateDiscard) return describeLateDiscard(lateDiscard, t);
-  return outcomes.length === 1 ? describeOutcome(outcomes[0], t) : summarizeOutcomes(outcomes, t);
+  if (outcomes.length > 1) return summarizeOutcomes(outcomes, t);
+  const [outcome] = outcomes;
+  if (outcome.type === 'late_discard') return describeLateDiscard(outcome, t);
+  return describeOutcome(outcome, t);
 }
 
 function describeLateDiscard({ draft, device }, t) {

@@ -10,9 +10,19 @@ export const selectDraft = (state, draftId) =>
 
 export const selectUpload = (state) => state.drafts.upload;
 
-export const selectFailedDraftIds = (state) => state.drafts.failedDraftIds;
+export const selectFailureCause = (state, draftId) => state.drafts.failureCauses[draftId];
 
-export const selectConfirmations = (state) => state.drafts.confirmations;
+const selectConfirmations = (state) => state.drafts.confirmations;
+
+export const selectStoreConfirmations = createSelector(
+  [selectConfirmations, selectSession],
+  (confirmations, { store }) => confirmations.filter(({ device }) => device.storeId === store?.id),
+);
+
+export const selectUnseenConfirmations = createSelector(
+  [selectStoreConfirmations],
+  (confirmations) => confirmations.filter(({ isSeen }) => !isSeen),
+);
 
 export const selectOwnDrafts = createSelector(
   [selectAllDrafts, (state) => state.drafts.savingDraftId, selectSession],
@@ -29,13 +39,16 @@ export const selectUnsentDrafts = createSelector([selectOwnDrafts], (drafts) =>
 
 export const selectUnsentDraftCount = (state) => selectUnsentDrafts(state).length;
 
-/** Whether an `enrolling` device of one of the user's drafts, discarded or not, may hold `imei`. */
-export const selectIsImeiSent = (state, imei) =>
-  selectOwnDrafts(state).some(({ sentFields }) => sentFields?.imei === imei);
-
 const selectStoreDrafts = createSelector([selectOwnDrafts, selectSession], (drafts, { store }) =>
   drafts.filter((draft) => draft.storeId === store?.id),
 );
+
+/**
+ * Whether an `enrolling` device of one of the user's drafts, discarded or not, may hold `imei`.
+ * Another store's draft does not count, because this store's session cannot abandon its device.
+ */
+export const selectIsImeiSent = (state, imei) =>
+  selectStoreDrafts(state).some(({ sentFields }) => sentFields?.imei === imei);
 
 export const selectOpenDraft = (state) =>
   selectStoreDrafts(state).find(

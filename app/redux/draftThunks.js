@@ -60,7 +60,7 @@ export function openDraft(draftId, step) {
 /** `picture` is what the camera returned. It is deleted if the draft is no longer `editing`. */
 export function addPhoto(draftId, kind, picture) {
   return async (dispatch, getState, { createId, fileStorage, images }) => {
-    const { uri } = await images.compressPhoto(picture);
+    const uri = await images.compressPhoto(picture);
     const fileName = `${createId()}.jpg`;
     try {
       await fileStorage.savePhoto(uri, fileName);

@@ -9,6 +9,7 @@ import {
   submissionStarted,
   uploadFailed,
   uploadProgressed,
+  uploadSaveFailed,
   uploadStarted,
 } from './slices/drafts';
 import { deviceReceived } from './slices/inventoryCache';
@@ -46,6 +47,12 @@ function attemptUpload(draft) {
     try {
       // On disk before the first request, so that a later discard knows to abandon the device.
       await dispatch(commitChange(uploadStarted({ draftId, sentFields: getDeviceFields(draft) })));
+    } catch {
+      dispatch(uploadSaveFailed({ draftId }));
+      return null;
+    }
+
+    try {
       const device = await uploadDraft(services, draft, (progress) =>
         dispatch(uploadProgressed({ draftId, ...progress })),
       );
@@ -80,5 +87,5 @@ function attemptAbandon(draft) {
 
 /** A failed write is harmless here: the next launch repeats the attempt with the same result. */
 function finishDraft(action) {
-  return (dispatch) => Promise.allSettled([dispatch(commitChange(action))]);
+  return (dispatch) => dispatch(commitChange(action)).catch(() => {});
 }

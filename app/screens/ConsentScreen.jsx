@@ -5,16 +5,15 @@ import { AccountBar } from '../components/account/AccountBar';
 import { Button, ErrorNotice, Introduction, Screen, TextButton } from '../components/common';
 import { ConsentDeclined } from '../components/consent/ConsentDeclined';
 import { ConsentPanel } from '../components/consent/ConsentPanel';
-import { useAccessUpdate } from '../hooks/useAccessUpdate';
+import { useConsentSubmission } from '../hooks/useConsentSubmission';
 import { usePrivacyPolicy } from '../hooks/usePrivacyPolicy';
-import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 
 export function ConsentScreen() {
   const { t, i18n } = useTranslation();
   const { company } = useSession();
   const openPrivacyPolicy = usePrivacyPolicy();
-  const consent = useAccessUpdate(useServices().accountService.recordConsent);
+  const consent = useConsentSubmission();
   const [dataConsent, setDataConsent] = useState(false);
   const [faceConsent, setFaceConsent] = useState(false);
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorView, Panel, Screen, TopBar } from '../components/common';
+import { Button, ErrorView, LoadErrorPanel, Panel, Screen, TopBar } from '../components/common';
 import { DeviceDetails } from '../components/device/DeviceDetails';
 import { DeviceSkeleton } from '../components/device/DeviceSkeleton';
-import { LoadErrorPanel } from '../components/device/LoadErrorPanel';
 import { PullToRefresh } from '../components/device/PullToRefresh';
 import { useDeviceDetail } from '../hooks/useDeviceDetail';
 

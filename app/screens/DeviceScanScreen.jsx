@@ -2,7 +2,7 @@ import { formatImei } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice, Screen, Spinner, TopBar } from '../components/common';
 import { ImeiScanner } from '../components/enroll/ImeiScanner';
-import { useCameraPermission } from '../hooks/useCameraPermission';
+import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useDeviceLookup } from '../hooks/useDeviceLookup';
 
 export function DeviceScanScreen({ navigation }) {
@@ -10,7 +10,8 @@ export function DeviceScanScreen({ navigation }) {
   const lookup = useDeviceLookup(({ id: deviceId }) => {
     if (navigation.isFocused()) navigation.replace('DeviceDetail', { deviceId });
   });
-  const isCameraDenied = useCameraPermission().status === 'denied';
+  const cameraAccess = useCameraAccess();
+  const { isCameraDenied } = cameraAccess;
   const showsHint = !isCameraDenied && !lookup.missingImei && !lookup.error;
 
   return (
@@ -26,7 +27,11 @@ export function DeviceScanScreen({ navigation }) {
         )
       }
     >
-      <ImeiScanner onImei={lookup.submit} deniedMessage={t('inventory.scan.denied')} />
+      <ImeiScanner
+        cameraAccess={cameraAccess}
+        onImei={lookup.submit}
+        deniedMessage={t('inventory.scan.denied')}
+      />
       {showsHint && (
         <Notice
           title={lookup.isPending ? t('inventory.scan.searching') : t('inventory.scan.hint.title')}

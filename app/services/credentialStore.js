@@ -24,7 +24,7 @@ export function createCredentialStore({ secureStore, createId }) {
     /** A token that cannot be deleted is never used again: a launch also needs its Access. */
     async clearToken() {
       token = null;
-      await Promise.allSettled([secureStore.deleteItem(TOKEN_KEY)]);
+      await secureStore.deleteItem(TOKEN_KEY).catch(() => {});
     },
 
     async getInstallationId() {

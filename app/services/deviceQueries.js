@@ -84,3 +84,12 @@ export async function storeCommand(queryClient, command) {
   });
   invalidateDevices(queryClient);
 }
+
+/** Shows `device` as disconnected, which it is from the moment that a new activation code exists. */
+export async function storeDisconnection(queryClient, device) {
+  const queryKey = deviceKeys.detail(device.id);
+  // A response that is still in flight predates the code.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (data = device) => ({ ...data, connectedAt: null }));
+  invalidateLists(queryClient);
+}

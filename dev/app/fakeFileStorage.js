@@ -25,5 +25,6 @@ export const fakeFileStorage = {
       .filter((key) => key.startsWith(KEY_PREFIX))
       .map((key) => key.slice(KEY_PREFIX.length)),
   deletePhoto: (fileName) => localStorage.removeItem(KEY_PREFIX + fileName),
+  getTemporaryFileSize: async (uri) => (await (await fetch(uri)).blob()).size,
   deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
 };

@@ -140,3 +140,12 @@ test('lets the user retry a deletion request that failed after they pressed Back
   await pressButton('Delete my account');
   await waitFor(() => expect(proxy.getRequests('POST /me/deletion')).toHaveLength(2));
 });
+
+test('gives the address of the privacy policy when no browser can open it', async () => {
+  const { services } = await openProfile();
+  services.system.openBrowser.mockRejectedValue(new Error('No matching browser activity found'));
+
+  await pressButton('Privacy policy');
+
+  await expectText(`Install or enable a browser, or read it at ${services.apiUrl}/privacy`);
+});

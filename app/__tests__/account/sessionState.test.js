@@ -1,7 +1,15 @@
 import { DAY_MS } from '@tenlo/domain/durations';
 import { createRuntime } from '../../createRuntime';
 import { endSession, refreshAccess } from '../../redux/sessionThunks';
-import { accessReceived, expiryChecked, selectSession } from '../../redux/slices/session';
+import {
+  accessReceived,
+  expiryChecked,
+  selectIsVerificationDeferred,
+  selectSession,
+  stageRequired,
+  storeValidated,
+  verificationDeferred,
+} from '../../redux/slices/session';
 import { shiftPhoneClock } from '../support/phoneClock';
 import { createSignedInPhone } from '../support/renderApp';
 
@@ -52,4 +60,49 @@ test("keeps the checks valid when the phone's clock is a day ahead", async () =>
   store.dispatch(expiryChecked());
 
   expect(selectSession(store.getState()).accessStage).toBe('ready');
+});
+
+describe('a deferred check', () => {
+  async function createDeferredRuntime(stage) {
+    const runtime = await createSignedInRuntime();
+    runtime.store.dispatch(stageRequired(stage));
+    runtime.store.dispatch(verificationDeferred());
+    return runtime;
+  }
+
+  test('stays deferred when the server refuses a request because of it', async () => {
+    const { services, store } = await createDeferredRuntime('face_check');
+    shiftPhoneClock(DAY_MS);
+
+    await expect(services.storeService.listStores()).rejects.toMatchObject({
+      reason: 'face_check_required',
+    });
+
+    expect(selectIsVerificationDeferred(store.getState())).toBe(true);
+  });
+
+  test('stays deferred when Access arrives with the same stage', async () => {
+    const { store } = await createDeferredRuntime('face_check');
+    shiftPhoneClock(DAY_MS);
+
+    await store.dispatch(refreshAccess());
+
+    expect(selectIsVerificationDeferred(store.getState())).toBe(true);
+  });
+
+  test('ends when Access arrives with a later stage', async () => {
+    const { store } = await createDeferredRuntime('face_check');
+
+    await store.dispatch(refreshAccess());
+
+    expect(selectIsVerificationDeferred(store.getState())).toBe(false);
+  });
+
+  test('ends when a store is validated', async () => {
+    const { store } = await createDeferredRuntime('store_selection');
+
+    store.dispatch(storeValidated(selectSession(store.getState()).storeSession));
+
+    expect(selectIsVerificationDeferred(store.getState())).toBe(false);
+  });
 });

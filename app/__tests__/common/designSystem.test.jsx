@@ -1,12 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
 import { ApiError } from '@tenlo/domain/errors';
-import { fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
-import { AccessibilityInfo, Dimensions, StyleSheet } from 'react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Dimensions, ScrollView, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import {
   Button,
   ConfirmationSheet,
@@ -15,25 +13,12 @@ import {
   Sheet,
   TextField,
 } from '../../components/common';
-import { createI18n } from '../../localization/createI18n';
 import { pressHardwareBack } from '../support/renderApp';
+import { renderComponent } from '../support/renderComponent';
 
-const NOTCH_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const DEFAULT_WINDOW = Dimensions.get('window');
 
 beforeEach(() => Dimensions.set({ window: DEFAULT_WINDOW }));
-
-function Providers({ children }) {
-  return (
-    <I18nextProvider i18n={createI18n('en')}>
-      <SafeAreaInsetsContext value={NOTCH_INSETS}>
-        <NavigationContainer>{children}</NavigationContainer>
-      </SafeAreaInsetsContext>
-    </I18nextProvider>
-  );
-}
-
-const renderComponent = (element) => render(element, { wrapper: Providers });
 
 describe('Button', () => {
   test('runs once on a double tap', () => {
@@ -89,6 +74,14 @@ describe('Screen', () => {
     renderComponent(<Screen testID="content" keepVisible="result" />);
 
     expect(screen.getByTestId('content')).toHaveProp('bottomOffset', 136);
+  });
+
+  test('keeps a focused field above the footer that the keyboard lifts', () => {
+    renderComponent(<Screen testID="content" footer={<Button label="Continue" />} />);
+
+    fireEvent(screen.getByRole('button'), 'layout', { nativeEvent: { layout: { height: 74 } } });
+
+    expect(screen.getByTestId('content')).toHaveProp('bottomOffset', 74 + 64);
   });
 
   test('lifts its footer by the keyboard height less the home bar', () => {
@@ -149,7 +142,56 @@ describe('Sheet', () => {
   });
 });
 
+describe('Sheet with a field', () => {
+  function renderForm({ isKeyboardVisible }) {
+    KeyboardController.isVisible.mockReturnValue(isKeyboardVisible);
+    ScrollView.prototype.scrollToEnd.mockClear();
+    renderComponent(
+      <Sheet visible title="Send a message" footer={<Button label="Send" />} onClose={jest.fn()}>
+        <TextField label="Message" />
+      </Sheet>,
+    );
+  }
+
+  test('lifts its field and button by the keyboard height less the home bar', () => {
+    renderForm({ isKeyboardVisible: true });
+
+    const container = screen.UNSAFE_getByProps({
+      behavior: 'padding',
+      keyboardVerticalOffset: -34,
+    });
+
+    expect(within(container).getByLabelText('Message')).toBeOnTheScreen();
+    expect(within(container).getByRole('button', { name: 'Send' })).toBeOnTheScreen();
+  });
+
+  test('scrolls to its field when the keyboard shortens it', () => {
+    renderForm({ isKeyboardVisible: true });
+
+    fireEvent(screen.getByLabelText('Message'), 'layout');
+
+    expect(ScrollView.prototype.scrollToEnd).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays at its title without the keyboard', () => {
+    renderForm({ isKeyboardVisible: false });
+
+    fireEvent(screen.getByLabelText('Message'), 'layout');
+
+    expect(ScrollView.prototype.scrollToEnd).not.toHaveBeenCalled();
+  });
+});
+
 describe('errors', () => {
+  test('a field gives its error to a screen reader that focuses it', () => {
+    renderComponent(<TextField label="Email" error="Type the full address." />);
+
+    expect(screen.getByLabelText('Email')).toHaveProp(
+      'accessibilityHint',
+      'Type the full address.',
+    );
+  });
+
   test('a field announces its error', () => {
     renderComponent(<TextField label="Email" error="Type the full address." />);
 

@@ -3,6 +3,7 @@ import QRCode from 'react-qr-code';
 import { expectText, pressButton } from '../support/interactions';
 import {
   ACTIVATION_CODE_ROUTE,
+  DEVICE_ROUTE,
   openDeviceDetail,
   waitForSheetToClose,
 } from '../support/inventoryFactories';
@@ -96,6 +97,32 @@ test('shows a code once an administrator confirms the reconnection', async () =>
 
   expect(await findQrCode()).toBeOnTheScreen();
   expect(services.haptics.playSuccess).not.toHaveBeenCalled();
+});
+
+test('shows the code of a reconnection although the device cannot be read', async () => {
+  const { proxy } = await openDeviceDetail({ role: 'admin' });
+  await pressButton('Reconnect this phone');
+  proxy.dropRequests(DEVICE_ROUTE);
+
+  await pressButton('Disconnect and continue');
+
+  expect(await findQrCode()).toBeOnTheScreen();
+});
+
+test('keeps the sheet open while the code is being issued', async () => {
+  const { device, proxy } = await openDeviceDetail({ role: 'admin' });
+  const releaseResponses = proxy.holdResponses(ACTIVATION_CODE_ROUTE);
+  await pressButton('Reconnect this phone');
+  await pressButton('Disconnect and continue');
+  await screen.findByRole('button', { name: 'Disconnect and continue', busy: true });
+
+  pressHardwareBack();
+  releaseResponses();
+
+  await findQrCode();
+  // Only an open sheet polls the device, whereas a closing one still shows the code.
+  device.connectedAt = new Date();
+  await expectText('Phone connected');
 });
 
 test('does not offer a supervisor to reconnect a phone', async () => {

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { BLOCKLISTED_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
-import { generateImei, startEnrollment } from '@tenlo/dev/testing/deviceFactories.js';
+import { enrollDevice, generateImei, startEnrollment } from '@tenlo/dev/testing/deviceFactories.js';
 import { SAMPLE_JPEG } from '@tenlo/dev/testing/sampleJpeg.js';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
@@ -219,6 +220,21 @@ describe('a discard', () => {
     services.network.setOnline(true);
 
     await expectText('Too late to discard');
+  });
+
+  test('that came too late does not hide the next outcome', async () => {
+    const phone = await createPhoneWithDraft();
+    const draftId = randomUUID();
+    const { storeId, imei, customerRef } = await enrollDevice(phone.employee, { draftId });
+    const sentFields = { draftId, storeId, imei, customerRef };
+    storeDraft(phone, { id: draftId, status: 'discarded', photoKinds: [], sentFields });
+    const releaseResponses = phone.proxy.holdResponses(PHOTO_UPLOADS);
+    await renderApp(phone);
+    await expectText('Too late to discard');
+
+    releaseResponses();
+
+    await expectText('Enrollment confirmed');
   });
 
   test('is reported when the last photo was in flight', async () => {

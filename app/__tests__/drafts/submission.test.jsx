@@ -1,13 +1,17 @@
 import { BLOCKLISTED_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
-import { waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@tenlo/domain/durations';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
 import {
   PHOTO_UPLOADS,
   createPhoneWithDraft,
+  failStorageWrites,
   openDrafts,
   readStoredDrafts,
   storeDraft,
 } from '../support/draftFactories';
 import { expectText, pressButton } from '../support/interactions';
+import { shiftPhoneClock } from '../support/phoneClock';
 import { renderApp, restartApp } from '../support/renderApp';
 
 /** A phone on the Drafts screen, whose first attempt met a fault that is now over. */
@@ -47,6 +51,24 @@ test('opens the device from the message of its confirmation', async () => {
   await pressButton(/Enrollment confirmed/);
 
   await expectText('Connect it before handing it over');
+});
+
+test('opens nothing over a required check from the message of a confirmation', async () => {
+  const phone = await createPhoneWithDraft();
+  const showToast = jest.spyOn(Toast, 'show');
+  await renderApp(phone);
+  await expectText('Enrollment confirmed');
+  shiftPhoneClock(DAY_MS);
+  phone.services.appState.setForeground(false);
+  phone.services.appState.setForeground(true);
+  await expectText('Confirm that it is still you');
+
+  // The handler is called directly, because the toast may time out first on a slow machine.
+  const [toast] = showToast.mock.lastCall;
+  act(() => toast.props.onPress());
+
+  expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  expect(screen.queryByTestId('device-summary')).not.toBeOnTheScreen();
 });
 
 test('submits when the connection returns', async () => {
@@ -124,4 +146,29 @@ test('submits the other drafts when one is rejected, and reports them all', asyn
 
   await expectText('2 phones enrolled · 1 enrollment was rejected');
   expect(readStoredDrafts(phone)).toMatchObject([{ id: rejectedDraft.id, status: 'rejected' }]);
+});
+
+describe('with full storage', () => {
+  async function failFirstWrite() {
+    const phone = await createPhoneWithDraft();
+    const restoreWrites = failStorageWrites(phone);
+    await openDrafts(phone);
+    await expectText('Storage full');
+    return { ...phone, restoreWrites };
+  }
+
+  test('sends nothing and names the cause', async () => {
+    const { proxy } = await failFirstWrite();
+
+    await expectText(/^Free up some storage/);
+    expect(proxy.getRequests('POST /devices')).toEqual([]);
+  });
+
+  test('submits once storage is freed', async () => {
+    const { restoreWrites } = await failFirstWrite();
+
+    restoreWrites();
+
+    await expectText('Nothing left to send');
+  });
 });

@@ -122,3 +122,16 @@ test('does not let a double tap dismiss a refusal', async () => {
 
   expect(await screen.findByLabelText('Scan another')).toBeDisabled();
 });
+
+test('stops at an IMEI that a discarded draft of another store still holds', async () => {
+  const phone = await createSignedInPhone();
+  const { imei } = await startEnrollment(phone.employee);
+  const storeId = phone.api.state.stores[1].id;
+  phone.api.state.devices[0].storeId = storeId;
+  storeDraft(phone, { status: 'discarded', photoKinds: [], storeId, imei, sentFields: { imei } });
+  await openEnrollTab(phone);
+
+  await enterImei(imei);
+
+  await expectText('Already enrolled');
+});

@@ -24,7 +24,7 @@ test('goes from one photo to the next, then shows all four', async () => {
 
 test('keeps the compressed photo, not the picture of the camera', async () => {
   const { services } = await startWizard();
-  services.images.compressPhoto.mockResolvedValue({ uri: 'file:///cache/compressed.jpg' });
+  services.images.compressPhoto.mockResolvedValue('file:///cache/compressed.jpg');
   await openCamera();
 
   await takePhotos(['front']);

@@ -115,3 +115,22 @@ test('does not mark a row whose last lock was cancelled', async () => {
 
   expect(row).not.toHaveTextContent(/Lock/);
 });
+
+test('does not call the store empty when only an empty status has loaded', async () => {
+  const phone = await createSignedInPhone();
+  createDevice(phone);
+  // Only the list of locked devices gets a response.
+  phone.proxy.interceptRequests(LIST_ROUTE, async ({ forwardToApi, relayToApp }) => {
+    const { url } = phone.proxy.getRequests(LIST_ROUTE).at(-1);
+    if (url.includes('status=locked')) relayToApp(await forwardToApi());
+  });
+  await renderApp(phone);
+  await pressControl('radio', /^Locked/);
+  await expectText('No locked devices');
+  phone.proxy.dropRequests(LIST_ROUTE);
+
+  await pressControl('radio', 'All, 1');
+
+  await expectText('No connection');
+  expect(screen.queryByText('No devices yet')).not.toBeOnTheScreen();
+});

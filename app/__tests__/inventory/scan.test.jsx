@@ -1,6 +1,6 @@
 import { UNKNOWN_MODEL_IMEI } from '@tenlo/dev/demo/demoCompanies.js';
 import { screen } from '@testing-library/react-native';
-import { expectText } from '../support/interactions';
+import { expectText, pressButton } from '../support/interactions';
 import {
   createDevice,
   expectStatus,
@@ -42,4 +42,14 @@ test('reports the connection, not a missing device, for an uncached IMEI while o
   await scanToFind(phone, UNKNOWN_MODEL_IMEI);
 
   await expectText('No connection');
+});
+
+test('offers typing after a first refusal, which leaves the permission undetermined', async () => {
+  const { services } = await openInventory([{}]);
+  services.camera.permission = 'undetermined';
+
+  await pressButton('Scan to find');
+
+  expect(await screen.findByRole('button', { name: 'Search by typing' })).toBeOnTheScreen();
+  expect(screen.queryByText('Go straight to a device')).not.toBeOnTheScreen();
 });

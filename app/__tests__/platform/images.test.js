@@ -8,15 +8,15 @@ jest.mock('expo-image-manipulator', () => ({
 
 const PICTURE = { uri: 'camera.jpg', width: 3000, height: 4000 };
 
-/** The encoder writes `compress` times `fullQualityBytes` bytes. `files` are those on disk. */
+/** The encoder writes `compress` times `fullQualityBytes` bytes. `files` maps each URI to its size. */
 function createImages({ fullQualityBytes = 500_000 } = {}) {
-  const files = new Set([PICTURE.uri]);
+  const files = new Map([[PICTURE.uri, fullQualityBytes]]);
   const image = {
     release: jest.fn(),
-    saveAsync: jest.fn(async ({ compress }) => {
+    saveAsync: jest.fn(async ({ compress, base64 }) => {
       const uri = `quality-${compress}.jpg`;
-      files.add(uri);
-      return { uri, base64: Buffer.alloc(fullQualityBytes * compress).toString('base64') };
+      files.set(uri, fullQualityBytes * compress);
+      return { uri, base64: base64 ? 'anBlZw==' : undefined };
     }),
   };
   const context = {
@@ -25,7 +25,10 @@ function createImages({ fullQualityBytes = 500_000 } = {}) {
     release: jest.fn(),
   };
   ImageManipulator.manipulate.mockReturnValue(context);
-  const images = createImageService({ deleteTemporaryFile: (uri) => files.delete(uri) });
+  const images = createImageService({
+    getTemporaryFileSize: async (uri) => files.get(uri),
+    deleteTemporaryFile: (uri) => files.delete(uri),
+  });
   return { images, context, image, files };
 }
 
@@ -44,10 +47,18 @@ test.each([
 test('lowers the quality until a photo fits 500 KB, and keeps only that file', async () => {
   const { images, files } = createImages({ fullQualityBytes: 900_000 });
 
-  const photo = await images.compressPhoto(PICTURE);
+  const uri = await images.compressPhoto(PICTURE);
 
-  expect(photo).toEqual({ uri: 'quality-0.5.jpg', bytes: 450_000 });
-  expect([...files]).toEqual([photo.uri]);
+  expect(uri).toBe('quality-0.5.jpg');
+  expect([...files.keys()]).toEqual([uri]);
+});
+
+test('does not encode a photo as base64', async () => {
+  const { images, image } = createImages();
+
+  await images.compressPhoto(PICTURE);
+
+  expect(image.saveAsync.mock.calls).toEqual([[{ format: 'jpeg', compress: 0.8 }]]);
 });
 
 test('resizes a face frame to the 640 px that the server analyses', async () => {
@@ -63,7 +74,7 @@ test('leaves no file of a face frame', async () => {
 
   await images.encodeFrame(PICTURE);
 
-  expect([...files]).toEqual([]);
+  expect([...files.keys()]).toEqual([]);
 });
 
 test('releases the native objects when saving fails', async () => {

@@ -67,7 +67,7 @@ export function createFakeServices({ proxy, store }) {
       playCue: jest.fn(),
     },
     images: {
-      compressPhoto: jest.fn(async ({ uri }) => ({ uri, bytes: 400_000 })),
+      compressPhoto: jest.fn(async ({ uri }) => uri),
       encodeFrame: jest.fn(async () => SAMPLE_FRAMES[0]),
     },
     keyValueStorage: createFakeStorage(),

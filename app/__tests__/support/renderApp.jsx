@@ -4,6 +4,7 @@ import { inviteEmployee, signInAs } from '@tenlo/dev/testing/accountFactories.js
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal } from 'react-native';
 import { App } from '../../App';
+import { createRuntime } from '../../createRuntime';
 import { mapValues } from '../../utils/mapValues';
 import { startApiProxy } from './apiProxy';
 import { createFakeServices } from './fakeServices';
@@ -47,7 +48,7 @@ export async function storeSignIn({ services }, employee) {
 
 /** Resolves once the first screen is shown. */
 export async function renderApp({ services }) {
-  render(<App services={services} />);
+  render(<App runtimePromise={createRuntime(services)} />);
   await screen.findAllByRole('heading');
 }
 

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
-  Button,
   EmptyView,
-  ErrorView,
   IconButton,
   ListRow,
+  LoadErrorPanel,
   Panel,
   Skeleton,
   SkeletonRow,
@@ -16,15 +15,7 @@ export function PasskeyList({ query: { data: passkeys, error, refetch }, onRemov
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
 
-  if (error) {
-    return (
-      <Panel>
-        <ErrorView error={error}>
-          <Button variant="secondary" label={t('common.retry')} onPress={refetch} />
-        </ErrorView>
-      </Panel>
-    );
-  }
+  if (error) return <LoadErrorPanel error={error} onRetry={refetch} />;
 
   if (!passkeys) {
     return (

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAccessRefresh } from '../../hooks/useAccessRefresh';
-import { useDraftSubmission } from '../../hooks/useDraftSubmission';
+import { useAutomaticSubmission } from '../../hooks/useAutomaticSubmission';
 import { usePreferenceSync } from '../../hooks/usePreferenceSync';
 
 /** Mounted once per signed-in user. Unmounting discards the server data that the user loaded. */
@@ -9,7 +9,7 @@ export function SignedInTasks() {
   const queryClient = useQueryClient();
 
   useAccessRefresh();
-  useDraftSubmission();
+  useAutomaticSubmission();
   usePreferenceSync();
   useEffect(() => () => queryClient.clear(), [queryClient]);
 

@@ -4,8 +4,9 @@ import { isValidText } from '@tenlo/domain/text';
 import { useTranslation } from 'react-i18next';
 import { COMMAND_ICONS } from '../../constants/deviceAppearance';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useVerification } from '../../hooks/useVerification';
 import { getDeviceName } from '../../utils/getDeviceName';
-import { ConfirmationSheet, Notice, TextField } from '../common';
+import { ConfirmationSheet, Notice, TextButton, TextField } from '../common';
 import { MessageField } from './MessageField';
 
 const TONES = { lock: 'danger', unlock: 'brand', message: 'brand', release: 'danger' };
@@ -18,8 +19,9 @@ function isInputValid({ type, messageText, confirmationText }) {
 export function CommandSheet({ device, submission }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { canResumeVerification, resumeVerification } = useVerification();
   const { type, messageText, isAfterLateCancel, isPending } = submission;
-  const canSubmit = isOnline && isInputValid(submission);
+  const canSubmit = isOnline && !canResumeVerification && isInputValid(submission);
 
   function getTexts() {
     const names = { name: getDeviceName(device), customerRef: device.customerRef };
@@ -53,6 +55,15 @@ export function CommandSheet({ device, submission }) {
           title={t('commands.offline.title')}
           message={t('commands.offline.message')}
           announcement={t('commands.offline.title')}
+        />
+      )}
+      {canResumeVerification && (
+        <Notice
+          tone="warning"
+          title={t('commands.unverified.title')}
+          message={t('commands.unverified.message')}
+          announcement={t('commands.unverified.title')}
+          action={<TextButton label={t('common.verify')} onPress={resumeVerification} />}
         />
       )}
       {isOnline && !device.connectedAt && (

@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 export function InputBox({
   icon,
   trailing,
-  invalid,
+  error,
   tabular,
   boxStyle,
   style,
@@ -33,10 +33,13 @@ export function InputBox({
 
   return (
     <View style={[styles.box, boxStyle]}>
-      <View style={[styles.border, isFocused && styles.focused, invalid && styles.invalid]} />
+      <View
+        style={[styles.border, isFocused && styles.focused, Boolean(error) && styles.invalid]}
+      />
       {icon && <Icon name={icon} color="hint" />}
       <TextInput
-        aria-invalid={invalid}
+        // React Native has no `aria-invalid`.
+        accessibilityHint={error || undefined}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textHint}

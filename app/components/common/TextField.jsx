@@ -12,7 +12,7 @@ export function TextField({ label, hint, error, ...props }) {
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
-      <InputBox aria-label={label} invalid={Boolean(error)} {...props} />
+      <InputBox aria-label={label} error={error} {...props} />
       {note ? (
         <Text variant="meta" color={error ? 'danger' : 'hint'}>
           {note}

@@ -12,6 +12,7 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { Introduction } from './Introduction';
 export { ListRow } from './ListRow';
+export { LoadErrorPanel } from './LoadErrorPanel';
 export { ModelHeading } from './ModelHeading';
 export { Notice } from './Notice';
 export { PageHeader } from './PageHeader';

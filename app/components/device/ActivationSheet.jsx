@@ -25,10 +25,17 @@ export function ActivationSheet({ imei, activation }) {
           loading={isPending}
           onPress={issueCode}
         />
-        <Button variant="plain" label={t('common.cancel')} onPress={closeSheet} />
+        <Button
+          variant="plain"
+          label={t('common.cancel')}
+          disabled={isPending}
+          onPress={closeSheet}
+        />
       </>
     ),
-    code: <Button variant="plain" label={t('common.close')} onPress={closeSheet} />,
+    code: (
+      <Button variant="plain" label={t('common.close')} disabled={isPending} onPress={closeSheet} />
+    ),
     connected: <Button label={t('device.activation.done')} onPress={closeSheet} />,
   };
 

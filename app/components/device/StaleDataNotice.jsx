@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsFetching } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsFetchingDevices } from '../../hooks/useIsFetchingDevices';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { deviceKeys } from '../../services/deviceQueries';
+import { useVerification } from '../../hooks/useVerification';
 import { joinSentences } from '../../utils/joinSentences';
 import { Notice, Spinner, TextButton } from '../common';
 
@@ -13,15 +13,18 @@ export function StaleDataNotice({ updatedAt, onRetry, children }) {
   const { formatDateTime } = useFormatters();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const isRetrying = useIsFetching({ queryKey: deviceKeys.all }) > 0;
+  const isRetrying = useIsFetchingDevices();
+  const { canResumeVerification, resumeVerification } = useVerification();
 
   const title = isOnline ? t('inventory.stale.unreachable') : t('inventory.stale.offline');
   const message = t('inventory.stale.lastUpdated', { time: formatDateTime(updatedAt) });
-  const action = isRetrying ? (
-    <Spinner />
-  ) : (
-    <TextButton label={t('common.retry')} onPress={onRetry} />
-  );
+
+  function renderAction() {
+    if (canResumeVerification) {
+      return <TextButton label={t('common.verify')} onPress={resumeVerification} />;
+    }
+    return isRetrying ? <Spinner /> : <TextButton label={t('common.retry')} onPress={onRetry} />;
+  }
 
   return (
     <Notice
@@ -30,7 +33,7 @@ export function StaleDataNotice({ updatedAt, onRetry, children }) {
       title={title}
       message={message}
       announcement={isFocused && joinSentences(title, message)}
-      action={isOnline && action}
+      action={isOnline && renderAction()}
     >
       {children}
     </Notice>

@@ -6,6 +6,7 @@ import { useDraftActions } from '../../hooks/useDraftActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
 import { useSubmitDrafts } from '../../hooks/useSubmitDrafts';
+import { useVerification } from '../../hooks/useVerification';
 import { TextButton } from '../common';
 
 /** `state` and `isInFlight` come from useDraftState. */
@@ -15,7 +16,8 @@ export function DraftActions({ draft, state, isInFlight, onDiscard }) {
   const { isReady, store } = useSession();
   const isOnline = useIsOnline();
   const submitDrafts = useSubmitDrafts();
-  const { canEdit, editDraft, resubmitDraft, resumeVerification } = useDraftActions();
+  const { canEdit, editDraft, resubmitDraft } = useDraftActions();
+  const { canResumeVerification, resumeVerification } = useVerification();
 
   const editLabels = {
     unfinished: t('drafts.actions.resume'),
@@ -41,7 +43,7 @@ export function DraftActions({ draft, state, isInFlight, onDiscard }) {
           style={styles.alignedRight}
         />
       )}
-      {state === 'retrying' && (
+      {(state === 'retrying' || state === 'needs_storage') && (
         <TextButton
           label={t('common.retry')}
           disabled={isInFlight}
@@ -49,7 +51,7 @@ export function DraftActions({ draft, state, isInFlight, onDiscard }) {
           style={styles.alignedRight}
         />
       )}
-      {isOnline && !isReady && state === 'needs_validation' && (
+      {canResumeVerification && state === 'needs_validation' && (
         <TextButton label={t('drafts.actions.validate')} onPress={resumeVerification} />
       )}
       {isOnline && isReady && draft.storeId !== store.id && (

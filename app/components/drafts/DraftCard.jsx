@@ -19,6 +19,7 @@ const TAG_APPEARANCES = {
   retrying: { tone: 'warning', icon: 'time' },
   needs_validation: { tone: 'warning', icon: 'location' },
   needs_permission: { tone: 'warning', icon: 'key' },
+  needs_storage: { tone: 'warning', icon: 'save' },
   uploading: { tone: 'brand', icon: 'cloud-upload' },
   rejected: { tone: 'danger', icon: 'close-circle' },
 };

@@ -8,10 +8,11 @@ import { Icon, Notice, Touchable } from '../common';
 const APPEARANCES = {
   rejected: { tone: 'danger', icon: 'alert-circle' },
   queued: { tone: 'brand', icon: 'cloud-upload' },
+  confirmed: { tone: 'success', icon: 'checkmark-circle' },
   editing: { tone: 'brand', icon: 'create' },
 };
 
-/** Counts the user's unsent drafts, and opens Drafts. Renders nothing without any. */
+/** Counts unsent drafts and unseen confirmations, and opens Drafts. Renders nothing without any. */
 export function WaitingDraftsNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,18 +1,17 @@
-import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { PermissionSteps } from '../common';
 import { Viewfinder } from './Viewfinder';
 
 /**
- * A Viewfinder, or the steps to allow the camera under `deniedMessage`. What `renderAlternative`
- * returns follows the viewfinder, and precedes the steps, where it is the only input that works.
- * Other props go to the Viewfinder.
+ * A Viewfinder, or the steps to allow the camera under `deniedMessage`. `cameraAccess` comes from
+ * useCameraAccess. `children` follow the viewfinder, and precede the steps, where they are the only
+ * input that works. Other props go to the Viewfinder.
  */
-export function ImeiScanner({ deniedMessage, renderAlternative, ...props }) {
-  const { isCameraGranted, isCameraDenied } = useCameraAccess();
+export function ImeiScanner({ cameraAccess, deniedMessage, children, ...props }) {
+  const { isCameraGranted, isCameraDenied } = cameraAccess;
   return (
     <>
       {!isCameraDenied && <Viewfinder isEnabled={isCameraGranted} {...props} />}
-      {renderAlternative?.({ isCameraDenied })}
+      {children}
       {isCameraDenied && <PermissionSteps kind="camera" message={deniedMessage} />}
     </>
   );

@@ -1,5 +1,6 @@
 import { IMEI_LENGTH } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
+import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { useImeiField } from '../../hooks/useImeiField';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { Button, Text, TextField } from '../common';
@@ -9,6 +10,7 @@ import { WizardStep } from './WizardStep';
 
 export function ImeiStep({ draft, wizard, onDiscard }) {
   const { t } = useTranslation();
+  const cameraAccess = useCameraAccess();
   const isCompact = useIsShortWindow();
   const { text, imei, error, digitCount, changeText, finishEditing } = useImeiField(draft?.imei);
 
@@ -17,10 +19,10 @@ export function ImeiStep({ draft, wizard, onDiscard }) {
     else finishEditing();
   }
 
-  const renderField = ({ isCameraDenied }) => (
+  const field = (
     <TextField
       tabular
-      label={isCameraDenied ? t('enroll.imei.type') : t('enroll.imei.typeInstead')}
+      label={cameraAccess.isCameraDenied ? t('enroll.imei.type') : t('enroll.imei.typeInstead')}
       aria-label={t('device.imei')}
       placeholder={t('enroll.imei.placeholder')}
       hint={t('enroll.imei.hint')}
@@ -50,12 +52,14 @@ export function ImeiStep({ draft, wizard, onDiscard }) {
       footer={<Button label={t('enroll.imei.check')} disabled={!imei} onPress={submitImei} />}
     >
       <ImeiScanner
+        cameraAccess={cameraAccess}
         onImei={wizard.enterImei}
         // After Back, the barcode that was just read is usually still in view.
         ignoredImei={draft?.imei}
         deniedMessage={t('enroll.imei.cameraDenied')}
-        renderAlternative={renderField}
-      />
+      >
+        {field}
+      </ImeiScanner>
       {!draft && !isCompact && <WaitingDraftsNotice />}
     </WizardStep>
   );

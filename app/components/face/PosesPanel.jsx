@@ -17,7 +17,7 @@ export function PosesPanel() {
         {CHALLENGE_STEPS.map((step) => (
           <View key={step} style={styles.pose}>
             <PoseDrawing step={step} size={drawingSize} />
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
+            <Text variant="label" centered maxFontSizeMultiplier={1.3}>
               {t(`face.steps.${step}`)}
             </Text>
           </View>

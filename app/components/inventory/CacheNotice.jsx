@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSession } from '../../hooks/useSession';
+import { useVerification } from '../../hooks/useVerification';
 import { Text } from '../common';
 import { StaleDataNotice } from '../device/StaleDataNotice';
 
@@ -9,7 +10,9 @@ export function CacheNotice({ inventory }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { isReady } = useSession();
-  if (!inventory.error || !inventory.hasData) return null;
+  const { canResumeVerification } = useVerification();
+  const isStale = inventory.error !== null || canResumeVerification;
+  if (!isStale || !inventory.hasData) return null;
 
   const counts = {
     cachedCount: formatNumber(inventory.cachedCount),

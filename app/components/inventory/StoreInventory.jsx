@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useInventory } from '../../hooks/useInventory';
-import { Screen, Skeleton } from '../common';
-import { LoadErrorPanel } from '../device/LoadErrorPanel';
+import { LoadErrorPanel, Screen, Skeleton } from '../common';
 import { PullToRefresh } from '../device/PullToRefresh';
 import { RowsSkeleton } from '../device/RowsSkeleton';
 import { WaitingDraftsNotice } from '../drafts/WaitingDraftsNotice';
@@ -30,18 +29,20 @@ export function StoreInventory() {
     : t('inventory.search.results', { count: devices.length });
   useAnnouncement(searchText && !isLoading && resultSummary);
 
-  const hasFailed = error !== null && !hasData && !isLoading;
   const isFiltered = status !== null || searchText !== '';
-  if (devices.length === 0 && !isFiltered && (hasData || hasFailed)) {
+  // The response for an empty status can create a cache with no device and a total count above 0.
+  const hasResult = hasData && (isFiltered || devices.length > 0 || !inventory.isPartial);
+  const hasFailed = error !== null && !hasResult && !isLoading;
+  if (devices.length === 0 && !isFiltered && (hasResult || hasFailed)) {
     return (
       <Screen
         header={<InventoryHeader />}
         refreshControl={<PullToRefresh onRefresh={refreshList} />}
       >
-        <CacheNotice inventory={inventory} />
+        {hasResult && <CacheNotice inventory={inventory} />}
         <WaitingDraftsNotice />
         <View style={styles.centered}>
-          {hasData ? <NoDevicesView /> : <LoadErrorPanel error={error} onRetry={refreshList} />}
+          {hasResult ? <NoDevicesView /> : <LoadErrorPanel error={error} onRetry={refreshList} />}
         </View>
       </Screen>
     );

@@ -1,9 +1,20 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { createTransform } from 'redux-persist';
 import { canLeaveDevice } from '../../services/offline/retryPolicy';
 import { signedOut } from './session';
 
+const unseenConfirmationsTransform = createTransform(
+  (confirmations) => confirmations.filter(({ isSeen }) => !isSeen),
+  (storedConfirmations) => storedConfirmations,
+  { whitelist: ['confirmations'] },
+);
+
 /** A change to the fields of a draft needs a new `version` and a `migrate` function. */
-export const draftsPersistence = { version: 1, whitelist: ['drafts'] };
+export const draftsPersistence = {
+  version: 1,
+  whitelist: ['drafts', 'confirmations'],
+  transforms: [unseenConfirmationsTransform],
+};
 
 const SIGN_IN_STATE = {
   /** The draft in the wizard. */
@@ -12,9 +23,9 @@ const SIGN_IN_STATE = {
   savingDraftId: null,
   /** `{ draftId, photoCount }` of the submission in flight. */
   upload: null,
-  /** The drafts whose last attempt failed and will be repeated. */
-  failedDraftIds: [],
-  /** `{ draftId, device }` of each enrollment confirmed since the launch, newest first. */
+  /** Maps the id of a draft whose attempt will be repeated to the cause, `request` or `storage`. */
+  failureCauses: {},
+  /** `{ draftId, device, isSeen }`, newest first. Only the unseen ones survive a restart. */
   confirmations: [],
 };
 
@@ -54,7 +65,7 @@ function rejectDraft(draft, rejection) {
 }
 
 function clearFailure(state, draftId) {
-  state.failedDraftIds = state.failedDraftIds.filter((id) => id !== draftId);
+  delete state.failureCauses[draftId];
 }
 
 export const draftsSlice = createSlice({
@@ -128,12 +139,20 @@ export const draftsSlice = createSlice({
 
       clearFailure(state, draftId);
       if (rejection) rejectDraft(draft, rejection);
-      else state.failedDraftIds.push(draftId);
+      else state.failureCauses[draftId] = 'request';
     }),
+    uploadSaveFailed(state, { payload: { draftId } }) {
+      state.upload = null;
+      state.failureCauses[draftId] = 'storage';
+    },
     draftConfirmed(state, { payload: { draftId, device } }) {
       removeDraft(state, draftId);
-      state.confirmations.unshift({ draftId, device });
+      state.confirmations.unshift({ draftId, device, isSeen: false });
       state.upload = null;
+    },
+    confirmationSeen(state, { payload }) {
+      const confirmation = state.confirmations.find(({ draftId }) => draftId === payload.draftId);
+      if (confirmation) confirmation.isSeen = true;
     },
     draftDiscarded: createDraftReducer((draft, { draftId }, state) => {
       if (draft.sentFields) Object.assign(draft, { status: 'discarded', photos: {} });
@@ -149,6 +168,7 @@ export const draftsSlice = createSlice({
 });
 
 export const {
+  confirmationSeen,
   customerRefChanged,
   draftClosed,
   draftConfirmed,
@@ -167,6 +187,7 @@ export const {
   submissionStarted,
   uploadFailed,
   uploadProgressed,
+  uploadSaveFailed,
   uploadStarted,
   userDraftsRemoved,
 } = draftsSlice.actions;

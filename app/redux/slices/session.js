@@ -7,12 +7,15 @@ export const sessionPersistence = {
   whitelist: ['access', 'store', 'clockOffsetMs', 'codeRequest', 'acceptedInvitationCode'],
 };
 
+const STAGES_WITH_TABS = ['face_check', 'store_selection', 'ready'];
+
 const initialState = {
   access: null,
   /** The store that this sign-in validated last, `{ id, name }`. It outlives its StoreSession. */
   store: null,
   /** The server's clock minus the phone's, which can be hours off. */
   clockOffsetMs: 0,
+  /** Set by "Continue offline", until the user resumes the check or the stage advances. */
   isVerificationDeferred: false,
   /** `expired`, `disabled`, `revoked` or `deleted`; null when the user chose to sign out. */
   signOutReason: null,
@@ -25,10 +28,12 @@ const initialState = {
   acceptedInvitationCode: null,
 };
 
+function isEarlierStage(stage, otherStage) {
+  return ACCESS_STAGES.indexOf(stage) < ACCESS_STAGES.indexOf(otherStage);
+}
+
 function lowerStage({ access }, stage) {
-  if (access && ACCESS_STAGES.indexOf(stage) < ACCESS_STAGES.indexOf(access.accessStage)) {
-    access.accessStage = stage;
-  }
+  if (access && isEarlierStage(stage, access.accessStage)) access.accessStage = stage;
 }
 
 function applyStoreSession(state, { storeId, storeName }) {
@@ -56,9 +61,11 @@ export const sessionSlice = createSlice({
       state.acceptedInvitationCode = invitationCode;
     },
     accessReceived: createTimedReducer((state, { payload: access, meta }) => {
+      if (state.access && isEarlierStage(state.access.accessStage, access.accessStage)) {
+        state.isVerificationDeferred = false;
+      }
       state.access = access;
       state.clockOffsetMs = Date.parse(access.serverTime) - meta.now;
-      state.isVerificationDeferred = false;
       state.signOutReason = null;
       state.codeRequest = null;
       if (access.storeSession) applyStoreSession(state, access.storeSession);
@@ -66,12 +73,12 @@ export const sessionSlice = createSlice({
     storeValidated(state, { payload: storeSession }) {
       state.access.storeSession = storeSession;
       state.access.accessStage = 'ready';
+      state.isVerificationDeferred = false;
       applyStoreSession(state, storeSession);
     },
     /** The server refused a request because the stage in `payload` has not been passed. */
     stageRequired(state, { payload: stage }) {
       lowerStage(state, stage);
-      state.isVerificationDeferred = false;
     },
     expiryChecked: createTimedReducer((state, { meta }) => {
       if (!state.access) return;
@@ -83,6 +90,9 @@ export const sessionSlice = createSlice({
     }),
     verificationDeferred(state) {
       state.isVerificationDeferred = true;
+    },
+    verificationResumed(state) {
+      state.isVerificationDeferred = false;
     },
     signedOut: ({ acceptedInvitationCode }, { payload: signOutReason }) => ({
       ...initialState,
@@ -103,6 +113,7 @@ export const {
   stageRequired,
   storeValidated,
   verificationDeferred,
+  verificationResumed,
 } = sessionSlice.actions;
 
 export const selectSession = createSelector(
@@ -123,6 +134,20 @@ export const selectCodeRequest = (state) => state.session.codeRequest;
 export const selectAcceptedInvitationCode = (state) => state.session.acceptedInvitationCode;
 
 export const selectIsVerificationDeferred = (state) => state.session.isVerificationDeferred;
+
+/** The tabs stay mounted from the first store validation on. */
+export function selectHasTabs(state) {
+  const { accessStage, store } = selectSession(state);
+  return store !== null && STAGES_WITH_TABS.includes(accessStage);
+}
+
+/** An expired check is presented over the tabs, unless the server cannot be reached to pass it. */
+export function selectIsVerificationRequired(state, isOnline) {
+  const { user, isReady } = selectSession(state);
+  const isWorkingOffline =
+    selectHasTabs(state) && (!isOnline || selectIsVerificationDeferred(state));
+  return user !== null && !isReady && !isWorkingOffline;
+}
 
 export const selectSignOutReason = (state) => state.session.signOutReason;
 

@@ -20,19 +20,27 @@ export function createHttpClient({ apiUrl, getToken, onError }) {
     return token ? { Authorization: `Bearer ${token}` } : {};
   }
 
+  function assertTokenUnchanged(token, url) {
+    if (getToken() !== token) {
+      throw new ApiError('cancelled', `The token changed during the request to ${url}`);
+    }
+  }
+
   async function sendRequest(config) {
     const token = getToken();
     const headers = { ...getAuthorizationHeaders(), ...config.headers };
-    const [outcome] = await Promise.allSettled([instance.request({ ...config, headers })]);
 
-    if (getToken() !== token) {
-      throw new ApiError('cancelled', `The token changed during the request to ${config.url}`);
+    let response;
+    try {
+      response = await instance.request({ ...config, headers });
+    } catch (requestError) {
+      assertTokenUnchanged(token, config.url);
+      const error = convertToApiError(requestError);
+      onError(error);
+      throw error;
     }
-    if (outcome.status === 'fulfilled') return outcome.value.data;
-
-    const error = convertToApiError(outcome.reason);
-    onError(error);
-    throw error;
+    assertTokenUnchanged(token, config.url);
+    return response.data;
   }
 
   return {

@@ -27,6 +27,9 @@ export const fileStorage = {
 
   deletePhoto: (fileName) => deleteFile(getPhotoFile(fileName)),
 
+  /** Resolves with the size in bytes. */
+  getTemporaryFileSize: async (uri) => new File(uri).size,
+
   /** Deletes a file that the camera or the image service wrote to the cache directory. */
   deleteTemporaryFile: (uri) => deleteFile(new File(uri)),
 };

@@ -22,21 +22,21 @@ export function createImageService(fileStorage) {
   }
 
   async function saveWithinTargetBytes(image, [quality, ...lowerQualities] = PHOTO_QUALITIES) {
-    const { uri, base64 } = await saveJpeg(image, quality);
-    const bytes = Math.floor((base64.length * 3) / 4);
-    if (bytes <= LIMITS.photoTargetBytes || lowerQualities.length === 0) return { uri, bytes };
+    const { uri } = await saveJpeg(image, { compress: quality });
+    const bytes = await fileStorage.getTemporaryFileSize(uri);
+    if (bytes <= LIMITS.photoTargetBytes || lowerQualities.length === 0) return uri;
     fileStorage.deleteTemporaryFile(uri);
     return saveWithinTargetBytes(image, lowerQualities);
   }
 
   async function readBase64(image) {
-    const { uri, base64 } = await saveJpeg(image, FRAME_QUALITY);
+    const { uri, base64 } = await saveJpeg(image, { compress: FRAME_QUALITY, base64: true });
     fileStorage.deleteTemporaryFile(uri);
     return base64;
   }
 
   return {
-    /** Resolves with `{ uri, bytes }` of a temporary JPEG of 1600 px and about 500 KB at most. */
+    /** Resolves with the URI of a temporary JPEG of 1600 px and about 500 KB at most. */
     compressPhoto: (picture) =>
       processPicture(picture, LIMITS.photoLongEdgePixels, saveWithinTargetBytes),
     /** Resolves with a base64 JPEG, and leaves no file of the face on the phone. */
@@ -50,6 +50,6 @@ function getTargetSize({ width, height }, longEdgePixels) {
     : { height: Math.min(height, longEdgePixels) };
 }
 
-function saveJpeg(image, quality) {
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true });
+function saveJpeg(image, options) {
+  return image.saveAsync({ format: SaveFormat.JPEG, ...options });
 }

@@ -16,7 +16,7 @@ const selectQueueKey = (state) =>
  * Mounted once per signed-in user. Submits on launch, on reconnection, on foreground and whenever
  * the sendable drafts change, then repeats with backoff for as long as any is left.
  */
-export function useDraftSubmission() {
+export function useAutomaticSubmission() {
   const dispatch = useDispatch();
   const queueKey = useSelector(selectQueueKey);
   const isOnline = useIsOnline();
@@ -25,7 +25,7 @@ export function useDraftSubmission() {
 
   useEffect(() => {
     // Whatever a failure leaves is deleted on the next launch.
-    Promise.allSettled([dispatch(deleteOrphanedPhotos())]);
+    dispatch(deleteOrphanedPhotos()).catch(() => {});
   }, [dispatch]);
 
   useEffect(() => {
