@@ -10,7 +10,7 @@ import {
   commandSchema,
 } from '@tenlo/server/src/commands/commandSchemas.js';
 import { buildPage } from '@tenlo/server/src/http/pagination.js';
-import { parseInput } from '@tenlo/server/src/http/validation.js';
+import { parseInput, parseQuery } from '@tenlo/server/src/http/validation.js';
 import { authorizeDeviceRequest, failCommand, serializeDevice } from './devices.js';
 
 export function registerCommandRoutes(routes, state) {
@@ -50,7 +50,7 @@ export function registerCommandRoutes(routes, state) {
 
   routes.get('/devices/:id/commands', (request, response) => {
     const { device } = authorizeDeviceRequest(state, request);
-    const { cursor: [upperBound] = [Infinity], limit } = parseInput(
+    const { cursor: [upperBound] = [Infinity], limit } = parseQuery(
       commandPageQuerySchema,
       request.query,
     );

@@ -1,5 +1,5 @@
 import { LIFETIMES_MS, SECOND_MS, getExpiry } from '@tenlo/domain/durations';
-import { parseInput } from '@tenlo/server/src/http/validation.js';
+import { parseInput, parseQuery } from '@tenlo/server/src/http/validation.js';
 import { buildInvitationEmail } from '@tenlo/server/src/mail/emails.js';
 import { generateCode } from '@tenlo/server/src/security/secrets.js';
 import {
@@ -16,7 +16,7 @@ const scriptedResultSchema = faceScriptSchema.extend({
 
 export function registerDevRoutes(routes, state) {
   routes.get('/dev/emails', (request, response) => {
-    const query = parseInput(emailQuerySchema, request.query);
+    const query = parseQuery(emailQuerySchema, request.query);
     response.json({ emails: state.emails.filter(({ to }) => !query.to || to === query.to) });
   });
 

@@ -15,7 +15,7 @@ import {
   inventoryQuerySchema,
 } from '@tenlo/server/src/devices/deviceSchemas.js';
 import { buildPage } from '@tenlo/server/src/http/pagination.js';
-import { parseInput } from '@tenlo/server/src/http/validation.js';
+import { parseInput, parseQuery } from '@tenlo/server/src/http/validation.js';
 import { generateCode } from '@tenlo/server/src/security/secrets.js';
 import { authorizeRequest } from './accounts.js';
 import {
@@ -56,7 +56,7 @@ export function registerDeviceRoutes(routes, state) {
 
   routes.get('/devices', (request, response) => {
     const actor = authorizeRequest(state, request, 'ready');
-    const query = parseInput(inventoryQuerySchema, request.query);
+    const query = parseQuery(inventoryQuerySchema, request.query);
     const {
       storeId = actor.storeSession.storeId,
       status,

@@ -33,8 +33,11 @@ export function registerOpenApiRoute(server) {
   server.get('/openapi.json', { schema: { hide: true } }, async () => server.swagger());
 }
 
-function describeRoute({ schema = { hide: true }, ...routeDocument }) {
-  const { access = 'public' } = routeDocument.route.config ?? {};
+/** Only a route that declares `config.access` is part of the API. */
+function describeRoute({ schema, ...routeDocument }) {
+  const access = routeDocument.route.config?.access;
+  if (!access) return { url: routeDocument.url, schema: { hide: true } };
+
   const security = access === 'public' ? [] : [{ [access]: [] }];
   // A route without a response schema sends HTML, an image or CSV, as its summary says.
   const response = { ...(schema.response ?? { 200: z.undefined() }), default: errorSchema };

@@ -13,15 +13,14 @@ export function parseInput(schema, input) {
   throw new ApiError(params?.reason ?? 'invalid_request', `${field}: ${message}`, { field });
 }
 
-/** Fastify's validator compiler for zod schemas. A missing body counts as `{}`. */
-export function compileValidator({ schema, httpPart }) {
-  if (httpPart === 'querystring') {
-    return (query) => ({ value: parseInput(schema, omitEmptyParameters(query)) });
-  }
-  return (input) => ({ value: parseInput(schema, input ?? {}) });
+/** `parseInput` for a query string, in which `?status=` means the same as no `status`. */
+export function parseQuery(schema, query) {
+  const parameters = Object.entries(query).filter(([, value]) => value !== '');
+  return parseInput(schema, Object.fromEntries(parameters));
 }
 
-/** `?status=` means the same as no `status`. */
-function omitEmptyParameters(query) {
-  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+/** Fastify's validator compiler for zod schemas. A missing body counts as `{}`. */
+export function compileValidator({ schema, httpPart }) {
+  const parsePart = httpPart === 'querystring' ? parseQuery : parseInput;
+  return (input) => ({ value: parsePart(schema, input ?? {}) });
 }
