@@ -1,6 +1,6 @@
 import { useLocales } from 'expo-localization';
 import { useDispatch, useSelector } from 'react-redux';
-import { resolveLanguage } from '../localization/languages';
+import { getActiveLanguage } from '../localization/languages';
 import { languageSelected, selectSettings, themeSelected } from '../redux/slices/settings';
 
 /** `language` and `theme` are the user's choices, which may be `system`. */
@@ -12,7 +12,7 @@ export function useSettings() {
   return {
     language,
     theme,
-    activeLanguage: resolveLanguage(language, systemLocales),
+    activeLanguage: getActiveLanguage(language, systemLocales),
     selectLanguage: (value) => dispatch(languageSelected(value)),
     selectTheme: (value) => dispatch(themeSelected(value)),
   };

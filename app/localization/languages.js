@@ -6,7 +6,7 @@ const DEFAULT_LANGUAGE_TAGS = { es: 'es-419', en: 'en-US' };
 /** Each language's own name, so that it can be found from the other language. */
 export const LANGUAGE_NAMES = { es: 'Español', en: 'English' };
 
-export function resolveLanguage(setting, systemLocales) {
+export function getActiveLanguage(setting, systemLocales) {
   if (setting !== 'system') return setting;
   const locale = systemLocales.find(({ languageCode }) => LOCALES.includes(languageCode));
   return locale?.languageCode ?? DEFAULT_LANGUAGE;

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@tenlo/domain/durations';
 import { createI18n } from '../../localization/createI18n';
 import { createFormatters } from '../../localization/formatters';
-import { resolveLanguage } from '../../localization/languages';
+import { getActiveLanguage } from '../../localization/languages';
 
 const NOW = new Date(2027, 5, 15, 12, 0);
 
@@ -43,5 +43,5 @@ test.each([
 ])('the setting %s on a phone with %j selects %s', (setting, languageCodes, expected) => {
   const systemLocales = languageCodes.map((languageCode) => ({ languageCode }));
 
-  expect(resolveLanguage(setting, systemLocales)).toBe(expected);
+  expect(getActiveLanguage(setting, systemLocales)).toBe(expected);
 });

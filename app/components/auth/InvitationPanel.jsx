@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRowLayout } from '../../hooks/useRowLayout';
-import {
-  DetailRow,
-  ListRow,
-  Panel,
-  Skeleton,
-  SkeletonDetailRow,
-  SkeletonRow,
-  Tag,
-} from '../common';
+import { ValueRow, ListRow, Panel, Skeleton, SkeletonDetailRow, SkeletonRow, Tag } from '../common';
 
 export function InvitationPanel({ invitation: { companyName, email, roleName } }) {
   const { t } = useTranslation();
@@ -27,8 +19,8 @@ export function InvitationPanel({ invitation: { companyName, email, roleName } }
         tag={isStacked && tag}
         trailing={!isStacked && tag}
       />
-      <DetailRow label={t('auth.email')} value={email} />
-      <DetailRow label={t('auth.invitation.role')} value={t(`account.roles.${roleName}`)} />
+      <ValueRow label={t('auth.email')} value={email} />
+      <ValueRow label={t('auth.invitation.role')} value={t(`account.roles.${roleName}`)} />
     </Panel>
   );
 }

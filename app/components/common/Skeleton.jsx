@@ -33,7 +33,7 @@ export function Skeleton({ style, children }) {
 }
 
 /** A line of text by default; `style` gives it another size. */
-export function SkeletonBlock({ style }) {
+export function SkeletonShape({ style }) {
   const styles = useStyles();
   return <View style={[styles.block, style]} />;
 }
@@ -43,23 +43,23 @@ export function SkeletonRow({ hasTile = true, children }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {hasTile && <SkeletonBlock style={styles.tile} />}
+      {hasTile && <SkeletonShape style={styles.tile} />}
       <View style={styles.lines}>
-        <SkeletonBlock style={styles.title} />
-        <SkeletonBlock style={styles.subtitle} />
+        <SkeletonShape style={styles.title} />
+        <SkeletonShape style={styles.subtitle} />
       </View>
       {children}
     </View>
   );
 }
 
-/** Has the geometry of a DetailRow. */
+/** Has the geometry of a ValueRow. */
 export function SkeletonDetailRow() {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.detailRow]}>
-      <SkeletonBlock style={styles.label} />
-      <SkeletonBlock style={styles.value} />
+      <SkeletonShape style={styles.label} />
+      <SkeletonShape style={styles.value} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { PHOTO_KINDS } from '@tenlo/domain/devices';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
-import { Panel, Skeleton, SkeletonBlock, SkeletonDetailRow } from '../common';
+import { Panel, Skeleton, SkeletonShape, SkeletonDetailRow } from '../common';
 import { RowsSkeleton } from './RowsSkeleton';
 
 const FIELD_COUNT = 3;
@@ -11,10 +11,10 @@ export function DeviceSkeleton() {
     <Skeleton style={styles.page}>
       <Panel dividers="text">
         <View style={styles.heading}>
-          <SkeletonBlock style={styles.tile} />
+          <SkeletonShape style={styles.tile} />
           <View style={styles.names}>
-            <SkeletonBlock style={styles.brand} />
-            <SkeletonBlock style={styles.model} />
+            <SkeletonShape style={styles.brand} />
+            <SkeletonShape style={styles.model} />
           </View>
         </View>
         {Array.from({ length: FIELD_COUNT }, (_, index) => (

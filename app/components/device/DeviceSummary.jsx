@@ -1,7 +1,7 @@
 import { formatImei } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { DetailRow, ModelHeading, Panel } from '../common';
+import { ValueRow, ModelHeading, Panel } from '../common';
 import { StatusTag } from './StatusTag';
 
 export function DeviceSummary({ device }) {
@@ -12,9 +12,9 @@ export function DeviceSummary({ device }) {
   return (
     <Panel dividers="text" testID="device-summary">
       <ModelHeading brand={brand} model={model} tag={<StatusTag status={status} />} />
-      <DetailRow tabular label={t('device.imei')} value={formatImei(imei)} />
-      <DetailRow label={t('device.customerRef')} value={customerRef} />
-      <DetailRow
+      <ValueRow tabular label={t('device.imei')} value={formatImei(imei)} />
+      <ValueRow label={t('device.customerRef')} value={customerRef} />
+      <ValueRow
         label={t('device.lastCheckIn')}
         value={lastCheckInAt ? formatRelativeTime(lastCheckInAt) : t('device.noCheckIn')}
       />

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radii } from '../../constants/tokens';
 import { useRowLayout } from '../../hooks/useRowLayout';
-import { Panel, SkeletonBlock, SkeletonRow } from '../common';
+import { Panel, SkeletonShape, SkeletonRow } from '../common';
 
 /** Has the geometry of a card of `rowCount` rows with a tag. It belongs inside a Skeleton. */
 export function RowsSkeleton({ rowCount }) {
@@ -10,7 +10,7 @@ export function RowsSkeleton({ rowCount }) {
     <Panel dividers={dividerInset}>
       {Array.from({ length: rowCount }, (_, index) => (
         <SkeletonRow key={index} hasTile={hasTile}>
-          <SkeletonBlock style={styles.tag} />
+          <SkeletonShape style={styles.tag} />
         </SkeletonRow>
       ))}
     </Panel>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { DetailRow, Icon, ModelHeading, Panel, Text, TextButton } from '../common';
+import { ValueRow, Icon, ModelHeading, Panel, Text, TextButton } from '../common';
 import { DraftPhoto } from './DraftPhoto';
 import { PHOTO_KIND_ICONS } from './photoKindIcons';
 
@@ -32,15 +32,15 @@ export function DraftSummary({ draft, tag, showsCustomerRef, onEditPhotos }) {
       {draft.model ? (
         <ModelHeading brand={draft.brand} model={draft.model} tag={tag} />
       ) : (
-        <DetailRow
+        <ValueRow
           label={t('enroll.steps.eligibility')}
           value={t('enroll.review.unchecked')}
           color="warning"
         />
       )}
-      <DetailRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
-      {showsCustomerRef && <DetailRow label={t('device.customerRef')} value={draft.customerRef} />}
-      <DetailRow label={t('enroll.fields.store')} value={draft.storeName} />
+      <ValueRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
+      {showsCustomerRef && <ValueRow label={t('device.customerRef')} value={draft.customerRef} />}
+      <ValueRow label={t('enroll.fields.store')} value={draft.storeName} />
       <View style={styles.photos}>
         <View style={styles.photosHeader}>
           <Text>{t('enroll.steps.photos')}</Text>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatImei } from '@tenlo/domain/imei';
 import { useTranslation } from 'react-i18next';
 import { getDeviceName } from '../../utils/getDeviceName';
-import { DetailRow, ListRow, Panel } from '../common';
+import { ValueRow, ListRow, Panel } from '../common';
 import { EligibilityResult } from './EligibilityResult';
 
 /** Shows the `eligibility` of useEligibility, and links to the device or draft that has the IMEI. */
@@ -14,9 +14,9 @@ export function EligibilityPanel({ draft, eligibility }) {
   return (
     <Panel dividers="text">
       <EligibilityResult result={result} reason={reason} onRetry={retryCheck} />
-      {result === 'eligible' && <DetailRow label={t('enroll.fields.brand')} value={draft.brand} />}
-      {result === 'eligible' && <DetailRow label={t('enroll.fields.model')} value={draft.model} />}
-      <DetailRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
+      {result === 'eligible' && <ValueRow label={t('enroll.fields.brand')} value={draft.brand} />}
+      {result === 'eligible' && <ValueRow label={t('enroll.fields.model')} value={draft.model} />}
+      <ValueRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
       {result === 'ineligible' && cachedDevice && (
         <ListRow
           icon="phone-portrait-outline"

@@ -5,7 +5,7 @@ import { spacingScale } from '../../constants/tokens';
 import { useDraftState } from '../../hooks/useDraftState';
 import { describeRejection } from '../../localization/describeDraft';
 import { getDeviceName } from '../../utils/getDeviceName';
-import { DetailRow, Panel, Screen } from '../common';
+import { ValueRow, Panel, Screen } from '../common';
 import { HandoverWarning } from '../drafts/HandoverWarning';
 import { UploadProgress } from '../drafts/UploadProgress';
 import { EnrollHeader } from './EnrollHeader';
@@ -32,9 +32,9 @@ export function SubmissionStatus({ draft, wizard, onDiscard }) {
           isSending={isSending}
           photoCount={photoCount}
         />
-        {draft.model && <DetailRow label={t('enroll.fields.model')} value={getDeviceName(draft)} />}
-        <DetailRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
-        <DetailRow label={t('device.customerRef')} value={draft.customerRef} />
+        {draft.model && <ValueRow label={t('enroll.fields.model')} value={getDeviceName(draft)} />}
+        <ValueRow tabular label={t('device.imei')} value={formatImei(draft.imei)} />
+        <ValueRow label={t('device.customerRef')} value={draft.customerRef} />
       </Panel>
     </Screen>
   );

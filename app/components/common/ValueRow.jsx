@@ -3,7 +3,7 @@ import { sizes, spacingScale } from '../../constants/tokens';
 import { Text } from './Text';
 
 /** A label and its value, read as one item. A value that needs the width moves under the label. */
-export function DetailRow({ label, value, tabular, color }) {
+export function ValueRow({ label, value, tabular, color }) {
   return (
     <View accessible style={styles.row}>
       <Text>{label}</Text>
