@@ -4,7 +4,7 @@ export function DetailList({ children }) {
   return <dl>{children}</dl>;
 }
 
-export function DetailRow({ label, action, children }) {
+export function DetailItem({ label, action, children }) {
   return (
     <div className={styles.row}>
       <dt>{label}</dt>

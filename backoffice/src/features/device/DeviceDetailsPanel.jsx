@@ -1,7 +1,7 @@
 import { createOutline, swapHorizontalOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/controls/Button';
-import { DetailList, DetailRow } from '../../components/display/DetailList';
+import { DetailList, DetailItem } from '../../components/display/DetailList';
 import { Panel } from '../../components/display/Panel';
 import { Imei } from '../../components/display/values';
 import { useFormatters } from '../../localization/useFormatters';
@@ -35,28 +35,28 @@ export function DeviceDetailsPanel({ device, isEditable, openDialog }) {
   return (
     <Panel title={t('common.details')}>
       <DetailList>
-        <DetailRow label={t('devices.fields.imei')}>
+        <DetailItem label={t('devices.fields.imei')}>
           <Imei value={device.imei} />
-        </DetailRow>
-        <DetailRow label={t('devices.fields.contract')} action={isEditable && contractButton}>
+        </DetailItem>
+        <DetailItem label={t('devices.fields.contract')} action={isEditable && contractButton}>
           {device.customerRef}
-        </DetailRow>
-        <DetailRow label={t('devices.fields.store')} action={isEditable && storeButton}>
+        </DetailItem>
+        <DetailItem label={t('devices.fields.store')} action={isEditable && storeButton}>
           {device.storeName}
-        </DetailRow>
-        <DetailRow label={t('devices.fields.lastCheckIn')}>
+        </DetailItem>
+        <DetailItem label={t('devices.fields.lastCheckIn')}>
           <LastCheckIn device={device} />
-        </DetailRow>
-        <DetailRow label={t('devices.fields.enrolledBy')}>
+        </DetailItem>
+        <DetailItem label={t('devices.fields.enrolledBy')}>
           <EmployeeLink id={device.enrolledBy} name={device.enrolledByName} />
-        </DetailRow>
-        <DetailRow label={t('devices.fields.enrolledAt')}>
+        </DetailItem>
+        <DetailItem label={t('devices.fields.enrolledAt')}>
           {formatDateTime(device.enrolledAt)}
-        </DetailRow>
+        </DetailItem>
         {device.releasedAt && (
-          <DetailRow label={t('devices.fields.releasedAt')}>
+          <DetailItem label={t('devices.fields.releasedAt')}>
             {formatDateTime(device.releasedAt)}
-          </DetailRow>
+          </DetailItem>
         )}
       </DetailList>
     </Panel>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { DetailList, DetailRow } from '../../components/display/DetailList';
+import { DetailList, DetailItem } from '../../components/display/DetailList';
 import { Panel } from '../../components/display/Panel';
 import { useFormatters } from '../../localization/useFormatters';
 import { StoreNameList } from '../stores/StoreNames';
@@ -11,12 +11,12 @@ export function EmployeeDetailsPanel({ employee }) {
   return (
     <Panel title={t('common.details')}>
       <DetailList>
-        <DetailRow label={t('common.email')}>{employee.email}</DetailRow>
-        <DetailRow label={t('roles.role')}>{t(`roles.names.${employee.roleName}`)}</DetailRow>
-        <DetailRow label={t('stores.title')}>
+        <DetailItem label={t('common.email')}>{employee.email}</DetailItem>
+        <DetailItem label={t('roles.role')}>{t(`roles.names.${employee.roleName}`)}</DetailItem>
+        <DetailItem label={t('stores.title')}>
           <StoreNameList stores={employee.stores} />
-        </DetailRow>
-        <DetailRow label={t('employee.createdAt')}>{formatDate(employee.createdAt)}</DetailRow>
+        </DetailItem>
+        <DetailItem label={t('employee.createdAt')}>{formatDate(employee.createdAt)}</DetailItem>
       </DetailList>
     </Panel>
   );
