@@ -7,8 +7,9 @@ const AGENT_STATE_COLUMNS = `
   (SELECT json_agg(json_build_object('id', id, 'type', type, 'text', text) ORDER BY sequence_number)
    FROM commands WHERE device_id = d.id AND state = 'pending' AND expires_at > $2) AS commands`;
 
-const UPDATE_CHECK_IN = {
-  name: 'update_check_in',
+// The subquery hides the array's length from the planner, which would otherwise plan every call.
+const UPDATE_CHECK_INS = {
+  name: 'update_check_ins',
   text: `
     UPDATE device_agents a
     SET last_check_in_at = $2, connected_at = coalesce(connected_at, $2),
@@ -16,8 +17,9 @@ const UPDATE_CHECK_IN = {
     FROM devices d
     JOIN stores s ON s.id = d.store_id
     JOIN companies c ON c.id = d.company_id
-    WHERE a.token_hash = $1 AND d.id = a.device_id AND d.status <> 'released'
-    RETURNING ${AGENT_STATE_COLUMNS}`,
+    WHERE a.token_hash = ANY ((SELECT $1::bytea[])::bytea[])
+      AND d.id = a.device_id AND d.status <> 'released'
+    RETURNING a.token_hash, ${AGENT_STATE_COLUMNS}`,
 };
 
 const FIND_AGENT_STATE = {
@@ -31,9 +33,14 @@ const FIND_AGENT_STATE = {
     WHERE a.token_hash = $1`,
 };
 
-/** Records a check-in and reads the agent's state in one round trip. Skips a released device. */
-export function updateCheckIn(executor, tokenHash, now) {
-  return executor.queryRow(UPDATE_CHECK_IN, [tokenHash, now]);
+/**
+ * Records check-ins and reads the agents' states in one round trip. Returns one row for each of
+ * `tokenHashes`, in order, or undefined where the token is unknown or its device is released.
+ */
+export async function updateCheckIns(executor, tokenHashes, now) {
+  const rows = await executor.queryRows(UPDATE_CHECK_INS, [tokenHashes, now]);
+  const rowsByHash = new Map(rows.map((row) => [row.tokenHash.toString('hex'), row]));
+  return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash.toString('hex')));
 }
 
 export function findAgentState(executor, tokenHash, now) {

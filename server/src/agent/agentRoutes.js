@@ -9,6 +9,7 @@ import {
   checkInRequestSchema,
 } from './agentSchemas.js';
 import { handleCheckIn, wakeMissedPolls } from './checkInService.js';
+import { createCheckInBatcher } from './createCheckInBatcher.js';
 import { createLongPolls } from './createLongPolls.js';
 
 export async function registerAgentRoutes(server, { context }) {
@@ -17,6 +18,7 @@ export async function registerAgentRoutes(server, { context }) {
     agent: (request) => ({ tokenHash: hashToken(getBearerToken(request)) }),
   });
 
+  const batcher = createCheckInBatcher(context);
   const longPolls = createLongPolls();
   const listener = await context.database.listen(AGENT_CHANNEL, {
     onNotification: longPolls.wake,
@@ -50,7 +52,7 @@ export async function registerAgentRoutes(server, { context }) {
         reply.raw.once('close', () => poll.end(false));
         return poll;
       }
-      return handleCheckIn(context, tokenHash, body, openPoll);
+      return handleCheckIn(context, tokenHash, body, { batcher, openPoll });
     },
   });
 }

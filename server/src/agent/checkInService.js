@@ -5,28 +5,26 @@ import {
   findAgentState,
   lockDeviceRowByToken,
   selectKeysToWake,
-  updateCheckIn,
+  updateCheckIns,
 } from './agentQueries.js';
 
 export async function handleCheckIn(
   context,
   tokenHash,
   { commandResults, timeoutSeconds },
-  openPoll,
+  { batcher, openPoll },
 ) {
   if (commandResults?.length > 0) return reportResults(context, tokenHash, commandResults);
-
-  const { database, clock } = context;
-  if (!timeoutSeconds) return recordCheckIn(database, tokenHash, clock.now());
+  if (!timeoutSeconds) return recordCheckIn(context, batcher, tokenHash);
 
   // Opened before the read, so a command that commits in between still wakes this request.
   const poll = openPoll(timeoutSeconds * SECOND_MS);
   try {
-    const state = await recordCheckIn(database, tokenHash, clock.now());
+    const state = await recordCheckIn(context, batcher, tokenHash);
     if (state.commands.length > 0 || state.status === 'released') return state;
 
     const isWoken = await poll.result;
-    return isWoken ? buildState(await findAgentState(database, tokenHash, clock.now())) : state;
+    return isWoken ? readState(context.database, tokenHash, context.clock.now()) : state;
   } finally {
     poll.end(false);
   }
@@ -46,17 +44,23 @@ function reportResults({ database, clock }, tokenHash, commandResults) {
 
     const now = clock.now();
     await recordCommandResults(transaction, device, commandResults, now);
-    return recordCheckIn(transaction, tokenHash, now);
+    const [row] = await updateCheckIns(transaction, [tokenHash], now);
+    return row ? buildState(row) : readState(transaction, tokenHash, now);
   });
 }
 
-async function recordCheckIn(executor, tokenHash, now) {
-  const row = await updateCheckIn(executor, tokenHash, now);
-  return buildState(row ?? (await findAgentState(executor, tokenHash, now)));
+async function recordCheckIn({ database, clock }, batcher, tokenHash) {
+  const row = await batcher.updateCheckIn(tokenHash);
+  return row ? buildState(row) : readState(database, tokenHash, clock.now());
+}
+
+async function readState(executor, tokenHash, now) {
+  const row = await findAgentState(executor, tokenHash, now);
+  if (!row) throw createUnauthenticatedError();
+  return buildState(row);
 }
 
 function buildState(row) {
-  if (!row) throw createUnauthenticatedError();
   const { status, commands, companyName, storeName, supportPhone } = row;
   if (status === 'released') return { status, commands: [], lockScreen: null };
   return { status, commands: commands ?? [], lockScreen: { companyName, storeName, supportPhone } };
