@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacingScale } from '../../constants/tokens';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Sheet } from './Sheet';
@@ -19,7 +21,11 @@ export function ConfirmationSheet({
   const { t } = useTranslation();
   const footer = (
     <>
-      <ErrorNotice error={error} />
+      {error && (
+        <View style={styles.error}>
+          <ErrorNotice error={error} />
+        </View>
+      )}
       <Button
         variant={sheetProps.tone === 'danger' ? 'danger' : 'primary'}
         label={confirmLabel}
@@ -37,3 +43,7 @@ export function ConfirmationSheet({
   );
   return <Sheet footer={footer} {...sheetProps} />;
 }
+
+const styles = StyleSheet.create({
+  error: { marginBottom: spacingScale.sm },
+});
