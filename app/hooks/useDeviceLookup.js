@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { findDeviceByImei } from '../redux/inventoryThunks';
 import { useServices } from './useServices';
@@ -8,11 +7,15 @@ import { useSubmit } from './useSubmit';
 export function useDeviceLookup(onFound) {
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const [imei, setImei] = useState(null);
 
-  const { submit, data, isPending, error } = useSubmit({
+  const {
+    submit,
+    variables: imei,
+    data,
+    isPending,
+    error,
+  } = useSubmit({
     mutationFn: (scannedImei) => dispatch(findDeviceByImei(scannedImei)),
-    onMutate: (scannedImei) => setImei(scannedImei),
     onSuccess: (device) => (device ? onFound(device) : haptics.playError()),
     onError: () => haptics.playError(),
   });

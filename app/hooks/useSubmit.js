@@ -6,7 +6,7 @@ import { useSingleFlight } from './useSingleFlight';
  * options of `useMutation`. `submit` never rejects: a failure is returned as `error`.
  */
 export function useSubmit(options) {
-  const { mutateAsync, data, error, isPending, isSuccess, reset } = useMutation(options);
-  const submit = useSingleFlight((variables) => mutateAsync(variables).catch(() => {}));
-  return { submit, data, error, isPending, isSuccess, reset };
+  const { mutateAsync, variables, data, error, isPending, isSuccess, reset } = useMutation(options);
+  const submit = useSingleFlight((nextVariables) => mutateAsync(nextVariables).catch(() => {}));
+  return { submit, variables, data, error, isPending, isSuccess, reset };
 }

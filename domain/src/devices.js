@@ -63,9 +63,13 @@ export function createIneligibleError(imei, reason) {
   return new ApiError(reason, `imei ${imei} is not eligible: ${reason}`);
 }
 
+export function hasCompletedEnrollment(status) {
+  return status !== 'enrolling' && status !== 'rejected';
+}
+
 /** A rejected device passes, so that a client can repeat a request whose response was lost. */
 export function assertAbandonable(device) {
-  if (device.status !== 'enrolling' && device.status !== 'rejected') {
+  if (hasCompletedEnrollment(device.status)) {
     throw createTransitionError(device, 'abandon a device');
   }
 }

@@ -6,7 +6,7 @@ import { registerAgentRoutes } from './agent/agentRoutes.js';
 import { RequestLogController } from './http/RequestLogController.js';
 import { handleError, handleUnknownRoute } from './http/errorHandler.js';
 import { closeConnectionsOnShutdown } from './http/gracefulShutdown.js';
-import { registerJsonBodyParser } from './http/jsonBodyParser.js';
+import { registerJsonBodyParser } from './http/bodyParsers.js';
 import { registerOpenApiRoute } from './http/openApiRoutes.js';
 import { compileValidator } from './http/validation.js';
 import { scheduleMaintenance } from './maintenance/maintenanceService.js';

@@ -1,3 +1,4 @@
+import { hasCompletedEnrollment } from '@tenlo/domain/devices';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
@@ -6,8 +7,6 @@ import { Button, ErrorNotice, ListRow, Panel, Skeleton, Text } from '../common';
 import { RowsSkeleton } from '../device/RowsSkeleton';
 import { CommandRow } from './CommandRow';
 import { HistoryRow } from './HistoryRow';
-
-const UNFINISHED_STATUSES = ['enrolling', 'rejected'];
 
 export function CommandHistory({ device, history, isUnavailable }) {
   const { t } = useTranslation();
@@ -38,7 +37,7 @@ function HistoryPanel({ device, history }) {
   const { t } = useTranslation();
   const { hasTile, dividerInset } = useRowLayout();
   const { commands, hasMore, isLoadingMore, loadMore } = history;
-  const isUnfinished = UNFINISHED_STATUSES.includes(device.status);
+  const isUnfinished = !hasCompletedEnrollment(device.status);
   // A cached summary does not say who enrolled the device.
   const showsEnrollment = !hasMore && device.enrolledByName !== undefined;
 

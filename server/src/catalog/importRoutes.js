@@ -1,5 +1,6 @@
 import { LIMITS } from '@tenlo/domain/limits';
 import { sendCsvTemplate } from '../csv/sendCsv.js';
+import { registerRawBodyParser } from '../http/bodyParsers.js';
 import { importResultSchema, templateQuerySchema } from './catalogSchemas.js';
 import { BLOCKLIST_COLUMNS, MODEL_COLUMNS } from './importColumns.js';
 import { importBlocklist, importModels } from './importService.js';
@@ -11,8 +12,7 @@ const IMPORTS = [
 
 export async function registerImportRoutes(server, { context }) {
   // Browsers label a .csv file by what is installed: text/csv, application/vnd.ms-excel or nothing.
-  server.removeAllContentTypeParsers();
-  server.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, body) => body);
+  registerRawBodyParser(server);
 
   for (const { name, columns, importFile } of IMPORTS) {
     server.post(`/${name}/import`, {

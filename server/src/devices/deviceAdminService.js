@@ -1,4 +1,8 @@
-import { createTransitionError, isControllable } from '@tenlo/domain/devices';
+import {
+  createTransitionError,
+  hasCompletedEnrollment,
+  isControllable,
+} from '@tenlo/domain/devices';
 import { assertPermission } from '@tenlo/domain/permissions';
 import { notifyAgent } from '../agent/agentQueries.js';
 import { recordCompanyEvent, recordDeviceEvent } from '../audit/auditService.js';
@@ -29,7 +33,7 @@ export async function exportDevices({ database, clock }, actor, filter) {
 export function correctDevice(context, actor, deviceId, { customerRef, storeId }) {
   return changeDevice(context, actor, deviceId, async (transaction, device, now) => {
     // The app repeats an unfinished enrollment with its original fields, which must still match.
-    if (device.status === 'enrolling' || device.status === 'rejected') {
+    if (!hasCompletedEnrollment(device.status)) {
       throw createTransitionError(device, 'correct a device');
     }
     const recordChange = (action, from, to) =>

@@ -5,8 +5,7 @@ import { createPageQuerySchema, createPageSchema } from '../http/pagination.js';
 import { idParamsSchema, idSchema, nameSchema, searchQuerySchema } from '../http/schemas.js';
 import { passkeySchema } from '../passkeys/passkeySchemas.js';
 import { storeNamesSchema } from '../stores/storeAdminSchemas.js';
-
-const overridesSchema = z.partialRecord(z.enum(PERMISSIONS), z.boolean());
+import { overridesSchema } from '../users/userSchemas.js';
 
 const employeeSummarySchema = z.object({
   id: z.string(),

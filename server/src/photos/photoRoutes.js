@@ -1,12 +1,12 @@
 import { LIMITS } from '@tenlo/domain/limits';
 import { deviceSchema } from '../devices/deviceSchemas.js';
+import { registerRawBodyParser } from '../http/bodyParsers.js';
 import { photoParamsSchema, photoQuerySchema } from './photoSchemas.js';
 import { readPhoto, uploadPhoto } from './photoService.js';
 
 export async function registerPhotoUploadRoute(server, { context }) {
   // The bytes decide whether the body is a JPEG, whatever its Content-Type says.
-  server.removeAllContentTypeParsers();
-  server.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, body) => body);
+  registerRawBodyParser(server);
 
   server.put('/devices/:id/photos/:kind', {
     config: { access: 'store_validated' },

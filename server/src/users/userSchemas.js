@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { localeSchema } from '../http/schemas.js';
 import { storeSessionSchema } from '../stores/storeSchemas.js';
 
+export const overridesSchema = z.partialRecord(z.enum(PERMISSIONS), z.boolean());
+
 const userSchema = z
   .object({
     id: z.string(),
@@ -14,7 +16,7 @@ const userSchema = z
     email: z.string(),
     roleId: z.string(),
     roleName: z.enum(ROLE_NAMES),
-    permissionOverrides: z.partialRecord(z.enum(PERMISSIONS), z.boolean()),
+    permissionOverrides: overridesSchema,
     storeIds: z.array(z.string()),
     dataConsentAt: z.date().nullable(),
     faceConsent: z.boolean(),

@@ -1,3 +1,4 @@
+import { hasCompletedEnrollment } from '@tenlo/domain/devices';
 import { useTranslation } from 'react-i18next';
 import { useParams } from 'react-router';
 import { Page, PageColumns } from '../../components/layout/Page';
@@ -21,7 +22,7 @@ export function DevicePage() {
   if (!device) return <PendingDetailPage query={query} title={t('device.title')} parent={parent} />;
 
   const openDeviceDialog = (Component, props) => openDialog(Component, { device, ...props });
-  const isEnrolled = device.status !== 'enrolling' && device.status !== 'rejected';
+  const isEnrolled = hasCompletedEnrollment(device.status);
   const showsPhotos = device.status !== 'rejected' || device.photos.length > 0;
 
   return (

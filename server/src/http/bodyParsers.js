@@ -8,3 +8,9 @@ export function registerJsonBodyParser(server) {
     parseJson(request, body || '{}', done),
   );
 }
+
+/** Makes every body in `scope` a Buffer, whatever its Content-Type. */
+export function registerRawBodyParser(scope) {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, body) => body);
+}
