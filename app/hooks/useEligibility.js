@@ -16,7 +16,7 @@ export function useEligibility({ id: draftId, imei }) {
   const dispatch = useDispatch();
   const { enrollmentService, haptics } = useServices();
   const { isReady } = useSession();
-  const canAskServer = useIsOnline() && isReady;
+  const canRequestEligibility = useIsOnline() && isReady;
   const cachedDevice = useSelector((state) => selectManagedDeviceByImei(state, imei));
   const isImeiSent = useSelector((state) => selectIsImeiSent(state, imei));
   const isDuplicateDraft = useSelector(selectUnsentDrafts).some(
@@ -26,7 +26,7 @@ export function useEligibility({ id: draftId, imei }) {
   const { data, isError, isLoading, refetch } = useQuery({
     queryKey: ['eligibility', draftId, imei],
     queryFn: () => enrollmentService.checkEligibility(imei),
-    enabled: canAskServer && !isDuplicateDraft,
+    enabled: canRequestEligibility && !isDuplicateDraft,
     gcTime: 0,
   });
 
@@ -36,7 +36,7 @@ export function useEligibility({ id: draftId, imei }) {
 
   function getResult() {
     if (isDuplicateDraft) return 'duplicate_draft';
-    if (isLoading && canAskServer) return 'checking';
+    if (isLoading && canRequestEligibility) return 'checking';
     if (reason && !isOwnDevice) return 'ineligible';
     return data?.eligible ? 'eligible' : 'deferred';
   }
@@ -50,5 +50,10 @@ export function useEligibility({ id: draftId, imei }) {
     if (result === 'ineligible') haptics.playError();
   }, [haptics, result]);
 
-  return { result, reason, cachedDevice, retryCheck: isError && canAskServer ? refetch : null };
+  return {
+    result,
+    reason,
+    cachedDevice,
+    retryCheck: isError && canRequestEligibility ? refetch : null,
+  };
 }

@@ -31,13 +31,23 @@ test('shows Welcome when secure store throws on read', async () => {
   await expectText('I have an invitation');
 });
 
-test('shows Welcome and deletes a token that an earlier installation left', async () => {
+async function launchAfterReinstall() {
   const phone = await createSignedInPhone();
   phone.services.keyValueStorage.items.clear();
-
   await renderApp(phone);
+  return phone;
+}
+
+test('shows Welcome after a reinstall', async () => {
+  await launchAfterReinstall();
 
   await expectText('I have an invitation');
+});
+
+test('deletes the token of an earlier installation', async () => {
+  const phone = await launchAfterReinstall();
+  await expectText('I have an invitation');
+
   expect(phone.services.secureStore.items.has('token')).toBe(false);
 });
 

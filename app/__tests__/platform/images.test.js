@@ -44,12 +44,19 @@ test.each([
   expect(context.resize).toHaveBeenCalledWith(expectedSize);
 });
 
-test('lowers the quality until a photo fits 500 KB, and keeps only that file', async () => {
-  const { images, files } = createImages({ fullQualityBytes: 900_000 });
+test('lowers the quality until a photo fits 500 KB', async () => {
+  const { images } = createImages({ fullQualityBytes: 900_000 });
 
   const uri = await images.compressPhoto(PICTURE);
 
   expect(uri).toBe('quality-0.5.jpg');
+});
+
+test('deletes the files of oversized attempts', async () => {
+  const { images, files } = createImages({ fullQualityBytes: 900_000 });
+
+  const uri = await images.compressPhoto(PICTURE);
+
   expect([...files.keys()]).toEqual([uri]);
 });
 

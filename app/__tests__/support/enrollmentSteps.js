@@ -41,7 +41,7 @@ export async function passVerification() {
   await pressButton('Validate presence');
 }
 
-/** Keeps the app within the time of a double tap. */
+/** Makes `timer.waitMs` never resolve, so that the double-tap guard stays active. */
 export function freezeTimer({ services }) {
   services.timer.waitMs.mockReturnValue(new Promise(() => {}));
 }

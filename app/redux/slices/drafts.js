@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { createTransform } from 'redux-persist';
-import { canLeaveDevice } from '../../services/offline/retryPolicy';
+import { mayHaveEnrollingDevice } from '../../services/offline/retryPolicy';
 import { signedOut } from './session';
 
 const unseenConfirmationsTransform = createTransform(
@@ -61,7 +61,7 @@ function removeDraft(state, draftId) {
 
 function rejectDraft(draft, rejection) {
   Object.assign(draft, { status: 'rejected', rejection });
-  if (!canLeaveDevice(rejection)) draft.sentFields = null;
+  if (!mayHaveEnrollingDevice(rejection)) draft.sentFields = null;
 }
 
 function clearFailure(state, draftId) {

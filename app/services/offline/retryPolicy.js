@@ -30,6 +30,6 @@ export function getRejection(error) {
 }
 
 /** Whether an `enrolling` device can still hold the IMEI of a draft after `rejection`. */
-export function canLeaveDevice(rejection) {
+export function mayHaveEnrollingDevice(rejection) {
   return INPUT_REASONS.includes(rejection.reason);
 }

@@ -17,7 +17,7 @@ test.beforeEach(async ({ page, openAppAs }) => {
   await openTab(page, 'Profile');
 });
 
-test('acceptance 11: Spanish and the dark theme survive a restart', async ({ page }) => {
+test('acceptance check 11: Spanish and the dark theme survive a restart', async ({ page }) => {
   await page.getByRole('radio', { name: 'Español' }).click();
   await page.getByRole('radio', { name: 'Oscuro' }).click();
   await page.waitForFunction(() => localStorage.getItem('tenlo:settings').includes('dark'));
@@ -27,7 +27,7 @@ test('acceptance 11: Spanish and the dark theme survive a restart', async ({ pag
   await expect(getHeading(page, 'Inventario')).toHaveCSS('color', DARK_THEME_TITLE_COLOR);
 });
 
-test('acceptance 12: a deletion request is opened and the user is signed out', async ({
+test('acceptance check 12: a deletion request is opened and the user is signed out', async ({
   page,
   server,
 }) => {

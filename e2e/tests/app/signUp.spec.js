@@ -11,7 +11,7 @@ import {
 } from '../../support/accountSteps.js';
 import { expect, test } from '../../support/appTest.js';
 
-test('acceptance 1: an invitation creates a user with its role and face consent', async ({
+test('acceptance check 1: an invitation creates a user with its role and face consent', async ({
   page,
   server,
 }) => {
@@ -29,7 +29,7 @@ test('acceptance 1: an invitation creates a user with its role and face consent'
   expect(user).toEqual({ email, roleId, faceConsent: true });
 });
 
-test('acceptance 2: declining face use blocks sign-in and explains why', async ({
+test('acceptance check 2: declining face use blocks sign-in and explains why', async ({
   page,
   server,
   openApp,

@@ -18,7 +18,7 @@ import { expect, test } from '../../support/appTest.js';
 import { getImeiField } from '../../support/enrollmentSteps.js';
 import { setForeground } from '../../support/preview.js';
 
-test('acceptance 3: five spoofed checks lock sign-in for 15 minutes', async ({
+test('acceptance check 3: five spoofed checks lock sign-in for 15 minutes', async ({
   page,
   server,
   openApp,
@@ -38,7 +38,7 @@ test('acceptance 3: five spoofed checks lock sign-in for 15 minutes', async ({
   expect((await employee.post('/face/verify', { frames: SAMPLE_FRAMES })).status).toBe(423);
 });
 
-test('acceptance 4: a fix 400 m from the store fails and shows the distance', async ({
+test('acceptance check 4: a fix 400 m from the store fails and shows the distance', async ({
   page,
   server,
   openApp,

@@ -30,7 +30,7 @@ export async function handleCheckIn(
   }
 }
 
-/** Makes up for lost notifications with one query, so that the other polls stay held. */
+/** Recovers missed notifications with one query, so that the other polls stay held. */
 export async function wakeMissedPolls({ database, clock }, longPolls) {
   const keys = longPolls.listKeys();
   if (keys.length === 0) return;

@@ -36,8 +36,8 @@ export async function reserveAttempt(transaction, actor, now) {
 }
 
 /**
- * Runs `infer` for a reserved attempt and commits its result, or refunds the attempt when there
- * is none. Returns the verifier's outcome with `remainingAttempts` and, once locked, `retryAfter`.
+ * Runs `infer` for a reserved attempt and commits its result, or deletes the reservation when
+ * there is none. Returns the outcome with `remainingAttempts` and, once locked, `retryAfter`.
  */
 export async function runAttempt(context, actor, faceCheckId, infer) {
   const outcome = await runWithTimeout(infer, context.config.faceTimeoutMs).catch(async (error) => {

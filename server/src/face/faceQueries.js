@@ -1,4 +1,4 @@
-/** Attaches a new template to the user, which uses up the right to enroll. */
+/** Attaches a new template to the user, and clears the trusted installation and the approval. */
 export function insertFaceTemplate(
   executor,
   { companyId, userId },

@@ -13,13 +13,13 @@ const ALERT_STYLES = {
 /** The alerts of `device` as `{ name, tone, icon, title, message }`. */
 export function useDeviceAlerts(device) {
   const { t } = useTranslation();
-  const command =
+  const commandName =
     device.lastStatusCommand && t(`commands.types.${device.lastStatusCommand.type}.name`);
 
   return getDeviceAlerts(device, new Date()).map((name) => ({
     name,
     ...ALERT_STYLES[name],
-    title: t(`device.alerts.${name}.title`, { command }),
+    title: t(`device.alerts.${name}.title`, { command: commandName }),
     message: t(`device.alerts.${name}.message`),
   }));
 }

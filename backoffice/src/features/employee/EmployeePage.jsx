@@ -66,13 +66,16 @@ export function EmployeePage() {
 
 function EmployeeActions({ employee, openDialog }) {
   const { t } = useTranslation();
-  const status = employee.status === 'active' ? 'disabled' : 'active';
-  const icon = status === 'active' ? playCircleOutline : pauseCircleOutline;
+  const nextStatus = employee.status === 'active' ? 'disabled' : 'active';
+  const icon = nextStatus === 'active' ? playCircleOutline : pauseCircleOutline;
 
   return (
     <>
-      <Button icon={icon} onClick={() => openDialog(AccountStatusDialog, { status, icon })}>
-        {t(`employee.statusChanges.${status}.action`)}
+      <Button
+        icon={icon}
+        onClick={() => openDialog(AccountStatusDialog, { status: nextStatus, icon })}
+      >
+        {t(`employee.statusChanges.${nextStatus}.action`)}
       </Button>
       <Button icon={createOutline} onClick={() => openDialog(AssignmentDialog)}>
         {t('employee.assignment.title')}
